@@ -3,7 +3,7 @@ import type { Bpm } from '@/timing/units';
 
 const GRID_STEPS = [1, 2, 5, 10, 20, 50, 100, 200];
 const MIN_GRID_GAP = 36;
-const MIN_BPM_SPAN = 20;
+const MIN_BPM_SPAN = 30;
 
 export interface BpmScale {
   readonly yOf: (bpm: Bpm) => number;

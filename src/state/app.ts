@@ -17,7 +17,6 @@ export interface App {
   readonly overlays: Overlays;
   readonly deliver: Deliver;
   readonly notice: NoticeRecord;
-  readonly isFirstLaunch: boolean;
   readonly newId: IdSource;
   readonly now: Clock;
 }
@@ -37,7 +36,6 @@ export async function startApp({
     overlays: createOverlays(),
     deliver: createDelivery(fileWriter, sharer),
     notice,
-    isFirstLaunch: !(await notice.wasSeen()),
     newId,
     now,
   };

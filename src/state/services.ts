@@ -10,3 +10,5 @@ export interface Services {
   readonly newId: IdSource;
   readonly now: Clock;
 }
+
+export const systemClock: Clock = () => new Date().toISOString();

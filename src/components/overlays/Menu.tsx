@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { ColorName } from '@/theme/palette';
+
+import { Icon, type IconName } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+import { Card } from './Card';
+import { useOverlay } from './useOverlay';
+
+export interface MenuItem {
+  readonly label: string;
+  readonly icon: IconName;
+  readonly iconColor?: ColorName;
+  readonly detail?: string;
+  readonly isDestructive?: boolean;
+  /** Without one, the row is disabled. */
+  readonly onChoose: (() => unknown) | undefined;
+}
+
+interface MenuProps {
+  readonly title: string;
+  readonly items: readonly MenuItem[];
+}
+
+export function Menu({ title, items }: MenuProps): ReactNode {
+  const { close } = useOverlay();
+  return (
+    <Card title={title}>
+      {items.map(({ label, icon, iconColor = 'text', detail, isDestructive, onChoose }, index) => (
+        <Touchable key={index} onPress={onChoose && (() => close(onChoose))} style={styles.row}>
+          <Icon name={icon} color={isDestructive ? 'fail' : iconColor} />
+          <Text color={isDestructive ? 'fail' : 'text'} style={styles.label}>
+            {label}
+          </Text>
+          {detail !== undefined && (
+            <Text variant="footnote" color="grey">
+              {detail}
+            </Text>
+          )}
+        </Touchable>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 4 },
+  label: { flex: 1 },
+});

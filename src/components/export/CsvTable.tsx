@@ -1,0 +1,113 @@
+import { memo, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import type { Audit } from '@/audit/audit';
+import type { Severity } from '@/audit/issue';
+import { CSV_COLUMNS, csvCells, type CsvStyle } from '@/export/csv';
+import { HAIRLINE } from '@/theme/metrics';
+import { themedStyles } from '@/theme/themed';
+import type { Entry } from '@/timing/timeline';
+
+import { Icon } from '../primitives/Icon';
+import { List } from '../primitives/List';
+import { Text } from '../primitives/Text';
+
+const FLAG_WIDTH = 28;
+const WIDTHS: Record<(typeof CSV_COLUMNS)[number], number> = {
+  type: 60,
+  bar: 44,
+  beat: 44,
+  tick: 44,
+  abs_tick: 94,
+  seconds: 102,
+  bpm: 62,
+  curve: 62,
+  numerator: 88,
+  denominator: 104,
+  name: 200,
+  category: 96,
+  note: 420,
+};
+const COLUMN_STYLES = CSV_COLUMNS.map((column) => ({ width: WIDTHS[column] }));
+const TABLE_WIDTH = COLUMN_STYLES.reduce((total, { width }) => total + width, FLAG_WIDTH);
+
+interface CellProps {
+  readonly column: number;
+  readonly value: string | number;
+  readonly isHeader?: boolean;
+}
+
+// A recycled row redraws only the cells whose values differ.
+const Cell = memo(function Cell({ column, value, isHeader }: CellProps): ReactNode {
+  return (
+    <Text
+      role={isHeader ? 'columnheader' : 'cell'}
+      variant="position"
+      color={isHeader ? 'grey' : 'text'}
+      numberOfLines={1}
+      maxFontSizeMultiplier={1.2}
+      style={[useStyles().cell, COLUMN_STYLES[column]]}
+    >
+      {String(value).replaceAll('\n', '↵')}
+    </Text>
+  );
+});
+
+interface RowProps {
+  readonly cells: readonly (string | number)[];
+  readonly severity?: Severity;
+  readonly isHeader?: boolean;
+}
+
+function Row({ cells, severity, isHeader }: RowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="row" aria-label={severity && `Audit ${severity}`} style={styles.row}>
+      <View style={styles.flag}>
+        {severity && <Icon name={severity} color={severity} size={15} />}
+      </View>
+      {cells.map((value, column) => (
+        <Cell key={column} column={column} value={value} isHeader={isHeader} />
+      ))}
+    </View>
+  );
+}
+
+interface CsvTableProps {
+  readonly rows: readonly Entry[];
+  readonly style: CsvStyle;
+  readonly flagged: Audit['flagged'];
+}
+
+export function CsvTable({ rows, style, flagged }: CsvTableProps): ReactNode {
+  return (
+    <ScrollView horizontal tabIndex={0}>
+      <View role="table" aria-label="CSV preview" style={useStyles().table}>
+        <Row isHeader cells={CSV_COLUMNS} />
+        <List
+          role="rowgroup"
+          tabIndex={0}
+          nestedScrollEnabled
+          data={rows}
+          renderItem={({ item }) => (
+            <Row cells={csvCells(item, style)} severity={flagged.get(item)} />
+          )}
+        />
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  table: { width: TABLE_WIDTH },
+  row: {
+    height: 27,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: HAIRLINE,
+    borderBottomColor: palette.gridLine,
+  },
+  flag: { width: FLAG_WIDTH, alignItems: 'center' },
+  // The font would join typed characters such as -> into one sign.
+  cell: { paddingRight: 6, fontSize: 12, fontVariant: ['no-contextual'] },
+}));

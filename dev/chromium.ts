@@ -1,10 +1,10 @@
 import type { LaunchOptions } from '@playwright/test';
-import which from 'which';
+import { sync as findOnPath } from 'which';
 
 const executablePath =
   process.env.CHROMIUM_PATH ??
   ['chromium', 'chromium-browser', 'google-chrome']
-    .map((name) => which.sync(name, { nothrow: true }))
+    .map((name) => findOnPath(name, { nothrow: true }))
     .find(Boolean);
 
 if (!executablePath) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');

@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { parse } from 'csv-parse/sync';
-import fc from 'fast-check';
-import Papa from 'papaparse';
+import * as fc from 'fast-check';
+import * as Papa from 'papaparse';
 
 import { nextRevision } from '@/project/revisions';
 import { allEntries } from '@/timing/queries';

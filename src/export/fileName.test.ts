@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { anyText } from '../../test/support/arbitraries';
 import { projectOf } from '../../test/support/projects';

@@ -23,7 +23,7 @@ export function FileSummary({ file, icon, entries, children }: FileSummaryProps)
   );
   return (
     <GroupRow isFirst isLast icon={icon}>
-      <Text testID="file-name">{file.name}</Text>
+      <Text>{file.name}</Text>
       <Text variant="footnote" color="grey">
         {[formatFileSize(byteLength(file.text)), ...counts].join(' · ')}
       </Text>

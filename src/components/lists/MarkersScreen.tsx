@@ -15,6 +15,12 @@ export function MarkersScreen(): ReactNode {
   const { timeline, lastEdit } = useWorkspace().project;
   const { markers } = timeline;
   const [filter, setFilter] = useState<Category | 'all'>('all');
+  // Choosing a category starts the list afresh, at its top.
+  const [listKey, setListKey] = useState(0);
+  function choose(category: Category | 'all'): void {
+    setFilter(category);
+    setListKey(listKey + 1);
+  }
   const entries = useMemo(
     () => (filter === 'all' ? markers : markers.filter(({ event }) => event.category === filter)),
     [markers, filter],
@@ -50,11 +56,11 @@ export function MarkersScreen(): ReactNode {
           label="Category filter"
           options={FILTERS}
           chosen={filter}
-          onPress={setFilter}
+          onPress={choose}
           style={styles.pills}
         />
       </ScrollView>
-      <EntryList key={filter} entries={entries} kinds={['marker']} whenEmpty={whenEmpty} />
+      <EntryList key={listKey} entries={entries} kinds={['marker']} whenEmpty={whenEmpty} />
     </>
   );
 }

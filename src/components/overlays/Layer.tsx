@@ -17,8 +17,9 @@ interface LayerProps {
 
 /** Here `Modal` traps focus, restores it and handles Escape. */
 function BrowserFrame({ title, onDismiss, children }: LayerProps): ReactNode {
+  const { isTop } = useOverlay();
   return (
-    <Modal transparent aria-label={title} onRequestClose={onDismiss}>
+    <Modal transparent aria-label={title} aria-hidden={!isTop} onRequestClose={onDismiss}>
       {/* Takes the first focus: a field that is still off screen would drag the sheet into view. */}
       <View tabIndex={-1} style={useStyles().frame}>
         {children}

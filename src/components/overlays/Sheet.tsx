@@ -1,6 +1,6 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
 import { createContext, use, useEffect, useMemo, useRef, type ReactNode } from 'react';
-import { Platform, ScrollView, View, useWindowDimensions } from 'react-native';
+import { Platform, View, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GUTTER, HAIRLINE, MOTION_MS, TOUCH_TARGET } from '@/theme/metrics';
@@ -9,6 +9,7 @@ import { themedStyles } from '@/theme/themed';
 import { FormContext } from '../primitives/Input';
 import { Text } from '../primitives/Text';
 import { Layer } from './Layer';
+import { SheetBody } from './SheetBody';
 import { useOverlay } from './useOverlay';
 
 interface Header {
@@ -114,14 +115,9 @@ export function Sheet({
             backgroundStyle={[styles.background, isGrouped && styles.canvas]}
           >
             <View style={[styles.content, { paddingBottom: insets.bottom }]}>
-              <ScrollView
-                key={header.title}
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.body}
-              >
+              <SheetBody key={header.title}>
                 <FormContext value={{ isInSheet: true, onSubmit }}>{children}</FormContext>
-              </ScrollView>
+              </SheetBody>
               {footer !== undefined && <View style={styles.footer}>{footer}</View>}
             </View>
           </BottomSheet>
@@ -157,6 +153,5 @@ const useStyles = themedStyles((palette) => ({
   trailing: { minWidth: 72, alignItems: 'flex-end' },
   title: { flex: 1, textAlign: 'center' },
   content: { flex: 1 },
-  body: { gap: 10, paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 20 },
   footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12 },
 }));

@@ -1,4 +1,4 @@
-import { JetBrainsMono_400Regular } from '@expo-google-fonts/jetbrains-mono/400Regular';
+import { RobotoMono_400Regular } from '@expo-google-fonts/roboto-mono/400Regular';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
@@ -42,7 +42,7 @@ export function createBarwright(services: Services): ComponentType {
 
   return function Barwright() {
     const palette = useColorScheme() === 'dark' ? DARK : LIGHT;
-    const [hasFont, fontError] = useFonts({ [MONO_FONT]: JetBrainsMono_400Regular });
+    const [hasFont, fontError] = useFonts({ [MONO_FONT]: RobotoMono_400Regular });
     const [started, setStarted] = useState<App | OpenFailure>();
 
     useEffect(() => {

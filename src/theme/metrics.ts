@@ -5,7 +5,7 @@ export const GUTTER = 16;
 export const RADIUS = 10;
 export const HAIRLINE = StyleSheet.hairlineWidth;
 export const MOTION_MS = 200;
-export const MONO_FONT = 'JetBrainsMono';
+export const MONO_FONT = 'RobotoMono';
 
 /** `split`: the project list sits beside the workspace. `low`: a phone on its side. */
 export type WindowShape = 'narrow' | 'split' | 'low';

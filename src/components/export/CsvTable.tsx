@@ -108,6 +108,5 @@ const useStyles = themedStyles((palette) => ({
     borderBottomColor: palette.gridLine,
   },
   flag: { width: FLAG_WIDTH, alignItems: 'center' },
-  // The font would join typed characters such as -> into one sign.
-  cell: { paddingRight: 6, fontSize: 12, fontVariant: ['no-contextual'] },
+  cell: { paddingRight: 6, fontSize: 12 },
 }));

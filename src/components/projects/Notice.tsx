@@ -35,7 +35,7 @@ export function Notice(): ReactNode {
         session data.
       </Text>
       <Text variant="footnote" color="grey">
-        Projects stay on this device until you export them.{'\n'}Version {version}
+        Barwright sends nothing unless you export it.{'\n'}Version {version}
       </Text>
     </Sheet>
   );

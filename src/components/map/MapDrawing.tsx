@@ -80,6 +80,7 @@ function MarkerLines({ scene: { markerLines, bands } }: LayerProps): ReactNode {
       return (
         <Path
           key={`${category}-${isInCrowd}`}
+          testID="marker-lines"
           d={path}
           fill={palette[category]}
           stroke={palette[category]}
@@ -102,6 +103,7 @@ function Contour({ scene: { contour, scale, bands, points } }: LayerProps): Reac
         fillOpacity={0.18}
       />
       <Path
+        testID="contour"
         d={line}
         fill="none"
         stroke={accentLine}

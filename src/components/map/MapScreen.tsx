@@ -35,7 +35,11 @@ export function MapScreen(): ReactNode {
     <>
       <SummaryTiles isCompact={isLow} />
       <PastTheEnd />
-      <View onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)} style={styles.canvas}>
+      <View
+        testID="map-area"
+        onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+        style={styles.canvas}
+      >
         {size.width > 0 && (
           <MapCanvas
             size={size}

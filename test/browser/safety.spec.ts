@@ -1,0 +1,155 @@
+import { projectOf } from '../support/projects';
+import { expect, test } from './fixtures';
+import { User } from './user';
+
+test('a full database shows a toast, keeps what was typed, and saves once there is room', async ({
+  user,
+}) => {
+  await user.load(projectOf());
+  const Note = '🎬'.repeat(2000);
+  await user.sql('PRAGMA max_page_count = 1');
+  await user.beginAdding('marker', { Name: 'Door slam', Note });
+  await user.tap('Save');
+  await expect(user.alert('could not be saved')).toBeVisible();
+  await user.tap('Dismiss');
+  await expect(user.field('Note')).toHaveValue(Note);
+  await user.sees('No markers yet');
+  await user.sql('PRAGMA max_page_count = 10000');
+  await user.save();
+  expect(await user.sql('SELECT note FROM markers')).toEqual([{ note: Note }]);
+});
+
+test('a swipe that cannot be saved puts its row back', async ({ user }) => {
+  await user.load(projectOf({ tempo: ['1 120', '5 60'] }));
+  await user.tab('Events');
+  await user.sql('PRAGMA query_only = ON');
+  await user.swipeAway(/60\.00 BPM/);
+  await expect(user.alert('could not be saved')).toBeVisible();
+  await expect(user.button(/60\.00 BPM/)).toBeInViewport({ ratio: 0.95 });
+});
+
+test('double taps create, save and duplicate once', async ({ user }) => {
+  await user.button('Create').dblclick();
+  await user.fill({ Name: 'Reel 3' });
+  await user.button('Save').dblclick();
+  await user.beginAdding('marker', { Name: 'Door slam' });
+  await user.button('Save').dblclick({ delay: 40 });
+  await user.tap('Back to projects', 'Actions for Reel 3');
+  await user.button('Duplicate as revision').dblclick({ delay: 40 });
+  await user.sees('2 projects');
+  expect(await user.sql('SELECT name FROM markers')).toHaveLength(2);
+});
+
+test('typed text is dropped only after a question', async ({ user }) => {
+  await user.tap('Create');
+  await user.fill({ Name: 'Half a thought' });
+  await user.tap('Cancel', 'Keep editing');
+  await expect(user.field('Name')).toHaveValue('Half a thought');
+  await user.closeWith('Cancel', 'Discard');
+  await user.sees('No projects yet');
+});
+
+test('any text comes back as typed on every screen, and too much is not cut', async ({
+  user,
+  page,
+}) => {
+  const names = [`"A" 'b'; DROP TABLE markers; --`, '<b>&amp;</b> 👩‍👩‍👧', 'טריקת דלת (2) إغلاق الباب'];
+  const Note = `${names.join('\n')}\n`.padEnd(2003, 'x');
+  await user.create({ Name: names[0]! });
+  for (const Name of names) {
+    await user.beginAdding('marker', { Name, Note: `${Note}y` });
+    await expect(user.alert('That is 2001 characters, and the limit is 2000.')).toBeVisible();
+    await expect(user.field('Note')).toHaveValue(`${Note}y`);
+    await user.save({ Note });
+  }
+  await page.goto('/');
+  await user.text(names[0]!).tap();
+  for (const tab of ['Map', 'Audit', 'Markers']) {
+    await user.tab(tab);
+    for (const name of names)
+      await expect(page.getByRole('button').filter({ hasText: name }).first()).toBeVisible();
+  }
+  await user.text(names[2]!).tap();
+  await expect(user.field('Note')).toHaveValue(Note);
+  await user.tap('Cancel', 'Export', /^Project JSON/);
+  expect(JSON.parse((await user.share()).text).markers).toMatchObject(
+    names.map((name) => ({ name, note: Note })),
+  );
+});
+
+test('a database that is open in another tab can be retried once that closes', async ({
+  user,
+  context,
+}) => {
+  await user.create({ Name: 'Reel 3' });
+  const second = new User(await context.newPage());
+  await second.page.goto('/');
+  await second.sees('Barwright is already open');
+  await user.page.close();
+  await second.tap('Try again');
+  await second.sees('Reel 3');
+});
+
+for (const [statement, title] of [
+  ['PRAGMA user_version = 99', 'Barwright needs an update'],
+  ['ALTER TABLE projects RENAME TO lost', 'Your projects cannot be read'],
+] as const) {
+  test(`after ${statement}, a screen names the cause and a retry resets nothing`, async ({
+    user,
+    page,
+  }) => {
+    await user.create({ Name: 'Reel 3' });
+    await user.sql(statement);
+    await page.reload();
+    await Promise.all([page.waitForEvent('load'), user.tap('Try again')]);
+    await user.sees(title);
+    expect(await user.sql('SELECT bpm FROM tempo_events')).toEqual([{ bpm: 120 }]);
+  });
+}
+
+test('one damaged project does not take the list down', async ({ user, page }) => {
+  await user.load(projectOf({ name: 'Damaged' }), projectOf({ name: 'Sound' }));
+  await user.sql("UPDATE projects SET ppq = 0, updatedAt = '?' WHERE name = 'Damaged'");
+  await page.goto('/');
+  await user.tap(/^Damaged/);
+  await user.sees('This project cannot be read');
+  await user.tap('Back to projects', /^Sound/);
+  await expect(user.tile('Duration')).toHaveText('0:00:16.000');
+});
+
+test('a missing project and an unknown route lead back to the list', async ({ user, page }) => {
+  for (const [path, title] of Object.entries({
+    '/project/gone/audit': 'Project not found',
+    '/no/such/place': 'Nothing here',
+    '/_sitemap': 'Nothing here',
+  })) {
+    await page.goto(path);
+    await user.sees(title);
+    await user.tap('Back to projects');
+    await user.sees('No projects yet');
+  }
+});
+
+test.describe('with a fault in drawing', () => {
+  test.use({ expectedError: /Broken on purpose/ });
+
+  for (const [place, button] of Object.entries({ 'a tab': 'Next beat', 'a sheet': /^4\/4/ })) {
+    test(`${place} gives way to a screen that leads back`, async ({ user, page }) => {
+      await user.load(projectOf());
+      const mend = await page.evaluateHandle(() => {
+        // Every time on screen is padded.
+        const working = String.prototype.padStart;
+        const broken = () => {
+          throw new Error('Broken on purpose');
+        };
+        Object.assign(String.prototype, { padStart: broken });
+        return () => Object.assign(String.prototype, { padStart: working });
+      });
+      await user.tap(button);
+      await user.sees('This screen could not be shown');
+      await mend.evaluate((restore) => void restore());
+      await user.tap('Back to projects', /^Reel 3 r1/);
+      await expect(user.tile('Duration')).toHaveText('0:00:16.000');
+    });
+  }
+});

@@ -1,0 +1,5 @@
+import { serveBuild } from '../../dev/serveBuild';
+
+export default async function serve() {
+  process.env.BARWRIGHT_URL = await serveBuild();
+}

@@ -94,7 +94,12 @@ export function buildTimeline(doc: ProjectDocument): Timeline {
   const tempo = placeOnGrid('tempo', doc.tempo, grid);
   const markers = placeOnGrid('marker', doc.markers, grid);
   const curve = buildTempoCurve(tempo, ppq);
-  for (const entries of [meter, tempo, markers]) fillInSeconds(entries, curve);
+  // Each tempo starts a segment, after the curve's own first one.
+  for (let index = 0; index < tempo.length; index++) {
+    tempo[index]!.seconds = curve.segments[index + 1]!.seconds;
+  }
+  fillInSeconds(meter, curve);
+  fillInSeconds(markers, curve);
   const endTick = barStart(grid, lengthBars + 1);
   return { doc, grid, curve, meter, tempo, markers, endTick, duration: secondsAt(curve, endTick) };
 }

@@ -3,16 +3,19 @@ import type { Meter, Position } from '@/project/records';
 import type { BpmRange } from '@/timing/queries';
 import { toMillis, type Bpm, type Seconds } from '@/timing/units';
 
+function pad(value: number, digits: number): string {
+  return `${Math.floor(value)}`.padStart(digits, '0');
+}
+
 /** `16.000` */
 export function formatSeconds(seconds: Seconds): string {
-  return (toMillis(seconds) / 1000).toFixed(3);
+  const millis = toMillis(seconds);
+  return `${Math.floor(millis / 1000)}.${pad(millis % 1000, 3)}`;
 }
 
 /** `0:01:23.500` */
 export function formatClock(seconds: Seconds): string {
   const millis = toMillis(seconds);
-  const pad = (value: number, digits: number): string =>
-    String(Math.floor(value)).padStart(digits, '0');
   const minutesAndSeconds = `${pad((millis / 60_000) % 60, 2)}:${pad((millis / 1000) % 60, 2)}`;
   return `${pad(millis / 3_600_000, 1)}:${minutesAndSeconds}.${pad(millis % 1000, 3)}`;
 }

@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -36,17 +36,28 @@ export function SwipeToDelete({
   ...row
 }: SwipeToDeleteProps): ReactNode {
   const swipeable = useRef<SwipeableMethods>(null);
-  // A mouse swipe ends in a click on the row.
-  const isSwiping = useRef(false);
+  const deleteShown = useRef(onDelete);
+  /** Set from the start of a swipe to its end. */
+  const deleteSwiped = useRef<typeof onDelete>(undefined);
 
   useEffect(() => {
-    if (isSwiping.current) swipeable.current?.reset();
-    isSwiping.current = false;
+    deleteShown.current = onDelete;
+  });
+  useEffect(() => {
+    if (deleteSwiped.current) swipeable.current?.reset();
+    deleteSwiped.current = undefined;
   }, [itemId]);
 
-  async function deleteOrReturn(): Promise<void> {
-    if (!(await onDelete?.())) swipeable.current?.close();
-  }
+  // These never change, or each recycled row would rebuild its gestures.
+  const begin = useCallback(() => {
+    deleteSwiped.current = deleteShown.current;
+  }, []);
+  const end = useCallback(() => {
+    deleteSwiped.current = undefined;
+  }, []);
+  const deleteOrReturn = useCallback(async () => {
+    if (!(await deleteSwiped.current?.())) swipeable.current?.close();
+  }, []);
 
   return (
     <Swipeable
@@ -55,11 +66,12 @@ export function SwipeToDelete({
       rightThreshold={DELETE_DISTANCE}
       renderRightActions={renderStrip}
       childrenContainerStyle={useStyles().cover}
-      onSwipeableOpenStartDrag={() => (isSwiping.current = true)}
-      onSwipeableClose={() => (isSwiping.current = false)}
-      onSwipeableOpen={() => void deleteOrReturn()}
+      onSwipeableOpenStartDrag={begin}
+      onSwipeableClose={end}
+      onSwipeableOpen={deleteOrReturn}
     >
-      <Touchable {...row} onPress={() => isSwiping.current || onPress?.()} />
+      {/* A mouse swipe ends in a click on the row. */}
+      <Touchable {...row} onPress={() => deleteSwiped.current ?? onPress?.()} />
     </Swipeable>
   );
 }

@@ -15,6 +15,8 @@ export interface MenuItem {
   readonly iconColor?: ColorName;
   readonly detail?: string;
   readonly isDestructive?: boolean;
+  /** It opens nothing, so it need not wait for the menu to leave. */
+  readonly isImmediate?: boolean;
   /** Without one, the row is disabled. */
   readonly onChoose: (() => unknown) | undefined;
 }
@@ -26,10 +28,20 @@ interface MenuProps {
 
 export function Menu({ title, items }: MenuProps): ReactNode {
   const { close } = useOverlay();
+
+  function choose({ onChoose, isImmediate }: MenuItem): void {
+    close(isImmediate ? undefined : onChoose);
+    if (isImmediate) onChoose?.();
+  }
+
   return (
     <Card title={title}>
       {items.map(({ label, icon, iconColor = 'text', detail, isDestructive, onChoose }, index) => (
-        <Touchable key={index} onPress={onChoose && (() => close(onChoose))} style={styles.row}>
+        <Touchable
+          key={index}
+          onPress={onChoose && (() => choose(items[index]!))}
+          style={styles.row}
+        >
           <Icon name={icon} color={isDestructive ? 'fail' : iconColor} />
           <Text color={isDestructive ? 'fail' : 'text'} style={styles.label}>
             {label}

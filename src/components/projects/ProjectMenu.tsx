@@ -40,6 +40,7 @@ export function ProjectMenu({ project, isShown, onOpen }: ProjectMenuProps): Rea
         {
           label: 'Duplicate as revision',
           icon: 'duplicate',
+          isImmediate: true,
           onChoose: () => library.duplicate(project.id),
         },
         {

@@ -30,6 +30,7 @@ export function WorkspaceHeader(): ReactNode {
     {
       label: lastEdit ? `Undo ${lastEdit.label}` : 'Undo',
       icon: 'undo',
+      isImmediate: true,
       onChoose: lastEdit && (() => library.undo(id)),
     },
   ];

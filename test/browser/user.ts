@@ -6,12 +6,13 @@ import { writeJson } from '@/export/json';
 import type { ProjectDocument } from '@/project/records';
 import { buildTimeline } from '@/timing/timeline';
 
+import { touchOn, type Finger } from './touch';
+
 export const SAMPLE_CUE = 'dev/sample-cue.json';
 
 const PILL_FIELDS = ['Beat', 'Curve', 'Category', 'PPQ', 'Denominator', 'Form'];
 
 type Fields = Record<string, string | number | boolean>;
-type Point = { x: number; y: number };
 
 /** Works the app by touch, finding things by the names that people see or hear. */
 export class User {
@@ -127,27 +128,10 @@ export class User {
     };
   }
 
-  /** Moves each finger from its first point to its second, as fractions of the target's box. */
-  async gesture(target: Locator, ...fingers: [Point, Point][]) {
-    await target.scrollIntoViewIfNeeded();
-    const box = (await target.boundingBox())!;
-    const session = await this.page.context().newCDPSession(this.page);
-    const steps = 12;
-    for (let step = 0; step <= steps; step++) {
-      const touchPoints = fingers.map(([from, to], id) => ({
-        id,
-        x: box.x + box.width * (from.x + ((to.x - from.x) * step) / steps),
-        y: box.y + box.height * (from.y + ((to.y - from.y) * step) / steps),
-      }));
-      await session.send('Input.dispatchTouchEvent', {
-        type: step ? 'touchMove' : 'touchStart',
-        touchPoints,
-      });
-    }
-    // Resting first avoids a fling, which the next tap would only stop.
-    await this.page.waitForTimeout(150);
-    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-    await session.detach();
+  async gesture(target: Locator, ...fingers: Finger[]) {
+    const stroke = await touchOn(target);
+    // Resting before the lift avoids a fling, which the next tap would only stop.
+    await stroke(fingers, { moveMs: 300, restMs: 150 });
   }
 
   async swipeAway(row: RegExp) {

@@ -57,6 +57,18 @@ test('a PPQ change is foretold, reported and undone to the tick', async ({ user,
   await expect(user.button(/^1\.4\.479 .* Early Hit$/)).toBeVisible();
 });
 
+test('on a small phone, a warning is in view beside Save without scrolling', async ({
+  user,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 480 });
+  await user.load(SAMPLE_CUE);
+  await user.tap('Project menu', 'Edit project');
+  await user.fill({ Length: 80 });
+  await expect(user.text(/events will be left past the end/)).toBeInViewport({ ratio: 1 });
+  await expect(user.button('Save')).toBeInViewport({ ratio: 1 });
+});
+
 test('a missing initial tempo is added from its issue', async ({ user }) => {
   await user.load(projectOf({ tempo: ['3 60'] }));
   await user.tab('Audit');

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import type { Remark } from '@/forecast/remark';
 import { HAIRLINE } from '@/theme/metrics';
@@ -24,7 +24,19 @@ export interface EditorSheetProps {
   readonly children: ReactNode;
 }
 
-/** Save sits in the header, where no keyboard can cover it. */
+function Remarks({ remarks }: Pick<EditorSheetProps, 'remarks'>): ReactNode {
+  return (
+    <View aria-live="polite" style={useStyles().remarks}>
+      {remarks.map(({ text, isWarning }, index) => (
+        <Note key={index} severity={isWarning ? 'warning' : undefined}>
+          {text}
+        </Note>
+      ))}
+    </View>
+  );
+}
+
+/** Save sits in the header and warnings at the foot, where neither scrolling nor a keyboard hides them. */
 export function EditorSheet({
   title,
   height,
@@ -38,6 +50,8 @@ export function EditorSheet({
   const { close } = useOverlay();
   const { askToDiscard, closingAfter } = useFormExits(isChanged);
   const save = closingAfter(onSave);
+  const facts = remarks.filter(({ isWarning }) => !isWarning);
+  const warnings = remarks.filter(({ isWarning }) => isWarning);
   return (
     <Sheet
       title={title}
@@ -46,17 +60,16 @@ export function EditorSheet({
       trailing={<Button label="Save" onPress={save} />}
       onDismiss={askToDiscard}
       onSubmit={save}
+      footer={
+        warnings.length > 0 ? (
+          <ScrollView tabIndex={0}>
+            <Remarks remarks={warnings} />
+          </ScrollView>
+        ) : undefined
+      }
     >
       {children}
-      {remarks.length > 0 && (
-        <View aria-live="polite" style={styles.remarks}>
-          {remarks.map(({ text, isWarning }, index) => (
-            <Note key={index} severity={isWarning ? 'warning' : undefined}>
-              {text}
-            </Note>
-          ))}
-        </View>
-      )}
+      {facts.length > 0 && <Remarks remarks={facts} />}
       {onDelete && (
         <Button
           label="Delete"

@@ -153,5 +153,5 @@ const useStyles = themedStyles((palette) => ({
   trailing: { minWidth: 72, alignItems: 'flex-end' },
   title: { flex: 1, textAlign: 'center' },
   content: { flex: 1 },
-  footer: { gap: 8, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12 },
+  footer: { maxHeight: '40%', gap: 8, paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 12 },
 }));

@@ -78,7 +78,8 @@ export function createSceneComposer(
 
     const markerLabels = layOutLabels(markers, endTick, viewport, {
       lanes: bands.markerLanes,
-      minColumnWidth: 112,
+      // With room to spare, names get more of it.
+      minColumnWidth: viewport.width > 600 && bands.markerLanes > 2 ? 148 : 112,
       textOf: ({ event }, count) => (count === 1 ? event.name : formatCount(count, 'marker')),
       widthOf: (text) => Math.max(LANE_HEIGHT, textWidth(text) + 30),
     });

@@ -48,13 +48,19 @@ function Grid({ scene: { viewport, bands, scale, ruler, meterXs } }: LayerProps)
 }
 
 function AxisNumbers({ scene: { bands, scale, ruler } }: LayerProps): ReactNode {
+  const palette = usePalette();
+  const tempi = scale.gridBpms.map((bpm) => (
+    <SvgText key={bpm} x={26} y={scale.yOf(bpm) - 5}>
+      {bpm === scale.gridBpms.at(-1) ? `${bpm} BPM` : String(bpm)}
+    </SvgText>
+  ));
   return (
-    <G fill={usePalette().grey} fontSize={11} fontFamily={SYSTEM_FONT}>
-      {scale.gridBpms.map((bpm) => (
-        <SvgText key={bpm} x={26} y={scale.yOf(bpm) - 5}>
-          {bpm === scale.gridBpms.at(-1) ? `${bpm} BPM` : String(bpm)}
-        </SvgText>
-      ))}
+    <G fill={palette.grey} fontSize={11} fontFamily={SYSTEM_FONT}>
+      {/* A halo keeps the numbers legible where the contour crosses them. */}
+      <G stroke={palette.band} strokeWidth={3} strokeOpacity={0.8} strokeLinejoin="round">
+        {tempi}
+      </G>
+      {tempi}
       {ruler
         .filter(({ label }) => label !== undefined)
         .map(({ x, label }, index) => (

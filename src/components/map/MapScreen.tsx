@@ -33,8 +33,10 @@ export function MapScreen(): ReactNode {
 
   return (
     <>
-      <SummaryTiles isCompact={isLow} />
-      <PastTheEnd />
+      <View style={isLow && styles.lowSummary}>
+        <SummaryTiles />
+        <PastTheEnd />
+      </View>
       <View
         testID="map-area"
         onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
@@ -69,6 +71,12 @@ export function MapScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  lowSummary: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+  },
   canvas: { flex: 1 },
   controls: {
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, useWindowDimensions } from 'react-native';
 
 import { GUTTER, RADIUS } from '@/theme/metrics';
 import { themedStyles } from '@/theme/themed';
@@ -9,12 +9,10 @@ import { formatBpmRange, formatClock } from '@/wording/numbers';
 import { Text } from '../primitives/Text';
 import { useWorkspace } from '../workspace/useWorkspace';
 
-export const SummaryTiles = memo(function SummaryTiles({
-  isCompact,
-}: {
-  readonly isCompact: boolean;
-}): ReactNode {
+export const SummaryTiles = memo(function SummaryTiles(): ReactNode {
   const styles = useStyles();
+  // In a short window the tiles give their height to the Map.
+  const isCompact = useWindowDimensions().height < 640;
   const { timeline } = useWorkspace().project;
   const tiles = {
     'BPM range': formatBpmRange(bpmRange(timeline)),
@@ -59,6 +57,6 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS,
     backgroundColor: palette.band,
   },
-  compactRow: { columnGap: 20, paddingTop: 0, paddingBottom: 4 },
+  compactRow: { columnGap: 12, rowGap: 0, paddingTop: 0, paddingBottom: 4 },
   compactTile: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
 }));

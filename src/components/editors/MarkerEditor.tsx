@@ -58,6 +58,7 @@ export function MarkerEditor({ project, entry, start }: EventEditorProps<MarkerE
         onChange={set('position')}
       />
       <PillsField
+        isSpread
         label="Category"
         options={CATEGORIES}
         chosen={category}

@@ -41,6 +41,7 @@ export function MeterFields({ value, onChange }: MeterFieldsProps): ReactNode {
         error={read.numerator.error}
       />
       <PillsField
+        isSpread
         label="Denominator"
         options={DENOMINATORS}
         chosen={value.denominator}

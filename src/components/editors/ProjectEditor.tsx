@@ -76,6 +76,7 @@ function SetupSheet({ title, initial, forecast, onSave }: SetupSheetProps): Reac
         error={lengthBars.error}
       />
       <PillsField
+        isSpread
         label="PPQ"
         hint="Ticks in a quarter note"
         options={PPQ_CHOICES}

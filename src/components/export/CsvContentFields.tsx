@@ -27,11 +27,7 @@ export function CsvContentFields({
   const isInvalid = rangeError !== undefined;
   return (
     <Group heading="What goes in" isPadded>
-      <Field
-        label="Bars"
-        error={rangeError}
-        hint="A range also carries the tempo and meter in force at its start."
-      >
+      <Field label="Bars" error={rangeError} hint="A range keeps the tempo and meter it starts in.">
         <Input
           label="First bar"
           kind="whole"
@@ -51,6 +47,7 @@ export function CsvContentFields({
         />
       </Field>
       <PillsField
+        isSpread
         label="Events"
         options={EVENT_KINDS}
         chosen={kinds}
@@ -59,6 +56,7 @@ export function CsvContentFields({
       {kinds.includes('marker') && (
         <>
           <PillsField
+            isSpread
             label="Categories"
             options={CATEGORIES}
             chosen={categories}

@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { PixelRatio, ScrollView, View } from 'react-native';
 
 import type { Audit } from '@/audit/audit';
 import type { Severity } from '@/audit/issue';
@@ -13,22 +13,26 @@ import { List } from '../primitives/List';
 import { Text } from '../primitives/Text';
 
 const FLAG_WIDTH = 28;
-const WIDTHS: Record<(typeof CSV_COLUMNS)[number], number> = {
-  type: 60,
-  bar: 44,
-  beat: 44,
-  tick: 44,
-  abs_tick: 94,
-  seconds: 102,
-  bpm: 62,
-  curve: 62,
-  numerator: 88,
-  denominator: 104,
-  name: 200,
-  category: 96,
-  note: 420,
+const MAX_FONT_SCALE = 1.2;
+const CHARACTER_WIDTH = 7.25 * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE);
+const CHARACTERS: Record<(typeof CSV_COLUMNS)[number], number> = {
+  type: 6,
+  bar: 4,
+  beat: 4,
+  tick: 4,
+  abs_tick: 10,
+  seconds: 11,
+  bpm: 6,
+  curve: 6,
+  numerator: 9,
+  denominator: 11,
+  name: 28,
+  category: 10,
+  note: 60,
 };
-const COLUMN_STYLES = CSV_COLUMNS.map((column) => ({ width: WIDTHS[column] }));
+const COLUMN_STYLES = CSV_COLUMNS.map((column) => ({
+  width: CHARACTERS[column] * CHARACTER_WIDTH + 12,
+}));
 const TABLE_WIDTH = COLUMN_STYLES.reduce((total, { width }) => total + width, FLAG_WIDTH);
 
 interface CellProps {
@@ -45,7 +49,7 @@ const Cell = memo(function Cell({ column, value, isHeader }: CellProps): ReactNo
       variant="position"
       color={isHeader ? 'grey' : 'text'}
       numberOfLines={1}
-      maxFontSizeMultiplier={1.2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[useStyles().cell, COLUMN_STYLES[column]]}
     >
       {String(value).replaceAll('\n', '↵')}

@@ -22,12 +22,12 @@ const FORMATS = {
   csv: {
     icon: 'table',
     title: 'Events CSV',
-    purpose: 'One row an event, for a spreadsheet or a script',
+    purpose: 'For a spreadsheet or a script',
   },
   json: {
     icon: 'braces',
     title: 'Project JSON',
-    purpose: 'The whole project, for an archive or another program',
+    purpose: 'The whole project, for another program',
   },
 } as const;
 

@@ -1,8 +1,10 @@
 import type { FlashListRef, ListRenderItem } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { EventKind } from '@/project/records';
+import { HAIRLINE } from '@/theme/metrics';
+import { themedStyles } from '@/theme/themed';
 import type { Entry } from '@/timing/timeline';
 
 import { useEditors } from '../editors/useEditors';
@@ -22,6 +24,7 @@ const keyOf = (entry: Entry): string => entry.event.id;
 const renderRow: ListRenderItem<Entry> = ({ item }) => <EntryRow entry={item} />;
 
 export function EntryList({ entries, kinds, whenEmpty }: EntryListProps): ReactNode {
+  const styles = useStyles();
   const { add } = useEditors();
   const { lastEdit } = useWorkspace().project;
   const list = useRef<FlashListRef<Entry>>(null);
@@ -59,7 +62,14 @@ export function EntryList({ entries, kinds, whenEmpty }: EntryListProps): ReactN
   );
 }
 
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', justifyContent: 'center', gap: 10, padding: 10 },
+const useStyles = themedStyles((palette) => ({
+  buttons: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: 10,
+    padding: 8,
+    borderTopWidth: HAIRLINE,
+    borderTopColor: palette.hairline,
+  },
   button: { flexShrink: 1 },
-});
+}));

@@ -58,6 +58,6 @@ export function Menu({ title, items }: MenuProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 4 },
+  row: { minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
   label: { flex: 1 },
 });

@@ -47,14 +47,20 @@ export function Field({ label, hint, error, canDropBelow, children }: FieldProps
   );
 }
 
-interface InputFieldProps extends Captions, InputProps {
+interface InputFieldProps extends Omit<FieldProps, 'children'>, InputProps {
   /** A few grey words beside the input. */
   readonly unit?: string;
 }
 
-export function InputField({ hint, error, unit, ...input }: InputFieldProps): ReactNode {
+export function InputField({
+  hint,
+  error,
+  unit,
+  canDropBelow,
+  ...input
+}: InputFieldProps): ReactNode {
   return (
-    <Field label={input.label} hint={hint} error={error}>
+    <Field label={input.label} hint={hint} error={error} canDropBelow={canDropBelow}>
       {unit !== undefined && (
         <Text
           variant="footnote"
@@ -95,7 +101,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: 8,
   },
-  pills: { flexShrink: 1, justifyContent: 'flex-end' },
+  pills: { flexShrink: 1 },
   unit: { flex: 1 },
   caption: { textAlign: 'right' },
 });

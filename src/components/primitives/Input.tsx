@@ -47,6 +47,7 @@ export function Input({ label, kind, onChange, isInvalid, ...props }: InputProps
     <Control
       {...KEYBOARDS[kind]}
       {...props}
+      maxFontSizeMultiplier={1.5}
       aria-label={label}
       aria-invalid={isInvalid}
       onChangeText={onChange}

@@ -11,12 +11,16 @@ import { Touchable } from './Touchable';
 
 type Option = string | number;
 
+const MOST_ON_ONE_LINE = 6;
+
 export interface PillsProps<T extends Option> {
   readonly label: string;
   readonly options: readonly T[];
   /** One value makes radio buttons; a list makes check boxes. */
   readonly chosen: T | readonly T[];
   readonly onPress: (option: T) => void;
+  /** The pills widen to fill their lines. */
+  readonly isSpread?: boolean;
   readonly style?: StyleProp<ViewStyle>;
 }
 
@@ -25,12 +29,18 @@ export function Pills<T extends Option>({
   options,
   chosen,
   onPress,
+  isSpread,
   style,
 }: PillsProps<T>): ReactNode {
   const styles = useStyles();
   const isMultiple = typeof chosen === 'object';
+  const isOnTwoLines = isSpread && options.length > MOST_ON_ONE_LINE;
   return (
-    <View role={isMultiple ? 'group' : 'radiogroup'} aria-label={label} style={[styles.row, style]}>
+    <View
+      role={isMultiple ? 'group' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.row, isSpread && styles.spread, isOnTwoLines && styles.fullWidth, style]}
+    >
       {options.map((option) => {
         const isChosen = isMultiple ? chosen.includes(option) : chosen === option;
         return (
@@ -39,7 +49,7 @@ export function Pills<T extends Option>({
             role={isMultiple ? 'checkbox' : 'radio'}
             aria-checked={isChosen}
             onPress={() => onPress(option)}
-            style={styles.target}
+            style={[styles.target, isSpread && styles.spread, isOnTwoLines && styles.fiveToALine]}
           >
             <View style={[styles.pill, isChosen && styles.chosen]}>
               {isMultiple && (
@@ -61,7 +71,10 @@ export function Pills<T extends Option>({
 }
 
 const useStyles = themedStyles((palette) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 4 },
+  spread: { flexGrow: 1 },
+  fullWidth: { width: '100%' },
+  fiveToALine: { flexBasis: '17%' },
   target: { paddingVertical: 3, borderRadius: RADIUS },
   pill: {
     flexGrow: 1,

@@ -36,6 +36,7 @@ export function RenameDialog({ project }: { readonly project: Project }): ReactN
       <FormContext value={{ isInSheet: false, onSubmit: save }}>
         <InputField
           autoFocus
+          canDropBelow
           label="Name"
           kind="name"
           value={typed}

@@ -69,6 +69,21 @@ test('on a small phone, a warning is in view beside Save without scrolling', asy
   await expect(user.button('Save')).toBeInViewport({ ratio: 1 });
 });
 
+test('turning the phone keeps an open sheet in view, with what was typed', async ({
+  user,
+  page,
+}) => {
+  await user.tap('Create');
+  await user.fill({ Name: 'Reel 3' });
+  for (let turn = 0; turn < 7; turn++) {
+    const { width, height } = page.viewportSize()!;
+    await page.setViewportSize({ width: height, height: width });
+    await page.waitForTimeout(400);
+    await expect(user.button('Save')).toBeInViewport({ ratio: 1 });
+  }
+  await expect(user.field('Name')).toHaveValue('Reel 3');
+});
+
 test('a missing initial tempo is added from its issue', async ({ user }) => {
   await user.load(projectOf({ tempo: ['3 60'] }));
   await user.tab('Audit');

@@ -76,7 +76,8 @@ export function Sheet({
   const topInset = insets.top + TOP_GAP;
   const fitted = Math.min(
     height * Math.max(1, window.fontScale) + insets.bottom,
-    window.height - topInset,
+    // The library cannot move a sheet to position 0, so the tallest stops a point short.
+    window.height - topInset - 1,
   );
   const snapPoints = useMemo(() => [fitted], [fitted]);
 
@@ -90,11 +91,17 @@ export function Sheet({
         style={[
           styles.column,
           isGrouped && styles.wideColumn,
-          { width: window.width - insets.left - insets.right },
+          {
+            width: window.width - insets.left - insets.right,
+            marginLeft: insets.left,
+            marginRight: insets.right,
+          },
         ]}
       >
         <HeaderContext value={header}>
           <BottomSheet
+            // It reads the screen's height once, and would misjudge the keyboard after a turn.
+            key={window.width > window.height ? 'wide' : 'tall'}
             ref={sheet}
             snapPoints={snapPoints}
             topInset={topInset}

@@ -42,6 +42,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     ['expo-router', { sitemap: false }],
+    // The screens are in English, and the Map's time runs left to right.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-splash-screen',
       {

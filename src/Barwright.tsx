@@ -1,7 +1,7 @@
 import { RobotoMono_400Regular } from '@expo-google-fonts/roboto-mono/400Regular';
 import { useFonts } from 'expo-font';
 import { ExpoRoot } from 'expo-router';
-import { hide as hideSplash } from 'expo-splash-screen';
+import { hide as hideSplash, preventAutoHideAsync } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
@@ -38,6 +38,7 @@ function Screens({ started }: { readonly started: App | OpenFailure }): ReactNod
 
 /** The whole app, running on the services that an entry point hands in. */
 export function createBarwright(services: Services): ComponentType {
+  void preventAutoHideAsync();
   let starting: Promise<App | OpenFailure> | undefined;
 
   return function Barwright() {

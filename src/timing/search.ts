@@ -5,7 +5,7 @@ export interface OnTick {
 }
 
 /** Binary search: how many items lead the list while `isEarly` holds. */
-export function countWhile<T>(items: readonly T[], isEarly: (item: T) => boolean): number {
+function countWhile<T>(items: readonly T[], isEarly: (item: T) => boolean): number {
   let low = 0;
   let high = items.length;
   while (low < high) {

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, ScrollView, View } from 'react-native';
 
 import type { Remark } from '@/forecast/remark';
 import { HAIRLINE } from '@/theme/metrics';
@@ -52,6 +52,14 @@ export function EditorSheet({
   const save = closingAfter(onSave);
   const facts = remarks.filter(({ isWarning }) => !isWarning);
   const warnings = remarks.filter(({ isWarning }) => isWarning);
+
+  const spokenWarnings = warnings.map(({ text }) => text).join(' ');
+  useEffect(() => {
+    // iOS has no live regions.
+    if (spokenWarnings && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibility(spokenWarnings);
+  }, [spokenWarnings]);
+
   return (
     <Sheet
       title={title}

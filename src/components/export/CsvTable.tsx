@@ -1,5 +1,5 @@
 import { memo, type ReactNode } from 'react';
-import { PixelRatio, ScrollView, View } from 'react-native';
+import { PixelRatio, Platform, ScrollView, View } from 'react-native';
 
 import type { Audit } from '@/audit/audit';
 import type { Severity } from '@/audit/issue';
@@ -65,9 +65,16 @@ interface RowProps {
 
 function Row({ cells, severity, isHeader }: RowProps): ReactNode {
   const styles = useStyles();
+  const flag = severity && `Audit ${severity}`;
   return (
-    <View role="row" aria-label={severity && `Audit ${severity}`} style={styles.row}>
-      <View style={styles.flag}>
+    <View role="row" aria-label={flag} style={styles.row}>
+      {/* A phone does not speak a row's label, and a browser allows only cells in a row. */}
+      <View
+        accessible={flag !== undefined}
+        aria-label={flag}
+        aria-hidden={Platform.OS === 'web'}
+        style={styles.flag}
+      >
         {severity && <Icon name={severity} color={severity} size={15} />}
       </View>
       {cells.map((value, column) => (

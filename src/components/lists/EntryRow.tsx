@@ -76,7 +76,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { readonly entry: Entr
         )}
       </View>
       {severity && (
-        <View role="img" aria-label={`Audit ${severity}`}>
+        <View accessible role="img" aria-label={`Audit ${severity}`}>
           <Icon name={severity} color={severity} />
         </View>
       )}

@@ -64,6 +64,8 @@ export function SwipeToDelete({
       ref={swipeable}
       enabled={onDelete !== undefined}
       rightThreshold={DELETE_DISTANCE}
+      // Leaves a drag to the right to the system's back gesture.
+      dragOffsetFromLeftEdge={10_000}
       renderRightActions={renderStrip}
       childrenContainerStyle={useStyles().cover}
       onSwipeableOpenStartDrag={begin}

@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
+import { SIDE_MARGIN } from '@/map/viewport';
+
 import type { ZoomActions } from './useMapZoom';
 
 export interface MapGestures {
@@ -27,6 +29,8 @@ function createGestures(drag: ZoomActions['drag'], pinch: ZoomActions['pinch']):
         .averageTouches(true)
         .enableTrackpadTwoFingerGesture(true)
         .activeOffsetX([-6, 6])
+        // Leaves the edge to the system's back gesture.
+        .hitSlop({ left: -SIDE_MARGIN })
         .onStart(begin)
         .onChange(({ changeX }) => drag(changeX))
         .onEnd(end),

@@ -42,7 +42,8 @@ function PhoneFrame({ onDismiss, children }: LayerProps): ReactNode {
 
   return (
     <View
-      aria-modal={isTop}
+      collapsable={false}
+      accessibilityViewIsModal={isTop}
       aria-hidden={!isTop}
       onAccessibilityEscape={onDismiss}
       style={StyleSheet.absoluteFill}

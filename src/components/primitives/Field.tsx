@@ -23,8 +23,9 @@ interface FieldProps extends Captions {
 
 /** A form row: grey label left, control right, and a hint or an error under the control. */
 export function Field({ label, hint, error, canDropBelow, children }: FieldProps): ReactNode {
+  // Not collapsable: Android selects all of a focused input's text when its own frame moves.
   return (
-    <View style={styles.field}>
+    <View collapsable={false} style={styles.field}>
       <View style={styles.row}>
         <Text variant="label" color="grey" maxFontSizeMultiplier={1.4} style={styles.label}>
           {label}

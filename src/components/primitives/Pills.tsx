@@ -37,6 +37,7 @@ export function Pills<T extends Option>({
   const isOnTwoLines = isSpread && options.length > MOST_ON_ONE_LINE;
   return (
     <View
+      collapsable={false}
       role={isMultiple ? 'group' : 'radiogroup'}
       aria-label={label}
       style={[styles.row, isSpread && styles.spread, isOnTwoLines && styles.fullWidth, style]}

@@ -76,3 +76,11 @@ test('A6 says what strands an event and where it now sounds', () => {
     ],
   );
 });
+
+test('A3 does not advise deleting the tempo that a ramp arrives at', () => {
+  assert.match(
+    issuesOf({ tempo: ['1 120 linear', '5 60', '5 120'] })[0]!.message,
+    /a tick earlier/,
+  );
+  assert.match(issuesOf({ tempo: ['1 120', '5 60', '5 120'] })[0]!.message, /move or delete one/);
+});

@@ -8,6 +8,7 @@ import {
 } from '@/project/limits';
 import { positionOf } from '@/project/records';
 import { meterOfBar, positionAt } from '@/timing/barGrid';
+import { countBefore } from '@/timing/search';
 import type { Entry, MeterEntry, TempoEntry, Timeline } from '@/timing/timeline';
 import { embedName, entryName } from '@/wording/names';
 import { formatMeter, formatPosition } from '@/wording/numbers';
@@ -34,12 +35,15 @@ export function unusualBpm(entry: TempoEntry): string {
   return `${subjectAt(entry)} is unusually ${pace}. Check that it counts quarter notes.`;
 }
 
-export function sharedPosition(entry: Entry): string {
-  const advice =
-    entry.kind === 'marker'
-      ? 'Move one, unless they belong together.'
-      : 'Only the last takes effect, so move or delete one.';
-  return `${subjectAt(entry)} shares its position with another ${entry.kind}. ${advice}`;
+function adviceOnSharing({ kind, absTick }: Entry, { tempo }: Timeline): string {
+  if (kind === 'marker') return 'Move one, unless they belong together.';
+  return kind === 'tempo' && tempo[countBefore(tempo, absTick) - 1]?.event.curve === 'linear'
+    ? 'A ramp arrives at the first, so move that one a tick earlier to keep both.'
+    : 'Only the last takes effect, so move or delete one.';
+}
+
+export function sharedPosition(entry: Entry, timeline: Timeline): string {
+  return `${subjectAt(entry)} shares its position with another ${entry.kind}. ${adviceOnSharing(entry, timeline)}`;
 }
 
 export function unsupportedDenominator(entry: MeterEntry): string {

@@ -47,7 +47,7 @@ export const RULES: readonly Rule[] = [
     requirement: 'No two of a kind in one place',
     check: (timeline) =>
       collidingEntries(timeline).map((entry) =>
-        (entry.kind === 'marker' ? warn : fail)(messages.sharedPosition(entry), entry),
+        (entry.kind === 'marker' ? warn : fail)(messages.sharedPosition(entry, timeline), entry),
       ),
   },
   {

@@ -1,51 +1,59 @@
+import { positionOf } from '@/project/records';
 import { countMovedByPpq } from '@/project/rescale';
 import { collidingEntries, entriesPastEnd, strandedEntries } from '@/timing/queries';
 import type { Entry, Timeline } from '@/timing/timeline';
-import { toMillis } from '@/timing/units';
-import { formatClock, formatCount, formatInterval } from '@/wording/numbers';
+import { embedName, entryName } from '@/wording/names';
+import { formatClock, formatCount, formatPosition } from '@/wording/numbers';
 
+import { describeShift, newly, redirectedRamp } from './changes';
 import { fact, warning, type Remark } from './remark';
 
-function durationRemark(before: Timeline, after: Timeline): Remark {
-  const [was, willBe] = [formatClock(before.duration), formatClock(after.duration)];
-  return fact(
-    was === willBe ? `The duration stays ${was}.` : `The duration becomes ${willBe}, from ${was}.`,
+function describeFate(count: number, fate: string): string | undefined {
+  return count ? `${formatCount(count, 'event')} will ${fate}.` : undefined;
+}
+
+function describeCollision(entries: readonly Entry[]): string | undefined {
+  const [first, second] = entries;
+  if (first && entries.length === 2 && first.absTick === second?.absTick) {
+    const pair = entries.map((entry) => embedName(entryName(entry))).join(' and ');
+    return describeFate(
+      2,
+      `share a position: ${pair} at ${formatPosition(positionOf(first.event))}`,
+    );
+  }
+  return describeFate(entries.length, 'share a position with another of the same kind');
+}
+
+function describeRedirection(before: Timeline, after: Timeline): string | undefined {
+  const found = redirectedRamp(before, after);
+  return (
+    found &&
+    `The ramp from ${formatPosition(found.ramp.event)} will lead to ${entryName(found.newTarget)}, and no longer to ${entryName(found.oldTarget)}.`
   );
 }
 
-/** A marker has shifted when the time shown for it changes. */
-function shiftRemarks(before: Timeline, after: Timeline): Remark[] {
-  const earlier = new Map(before.markers.map(({ event, seconds }) => [event.id, seconds]));
-  let count = 0;
-  let most = 0;
-  for (const { event, seconds } of after.markers) {
-    const millis = Math.abs(toMillis(seconds) - toMillis(earlier.get(event.id) ?? seconds));
-    if (millis > 0) count++;
-    most = Math.max(most, millis);
-  }
-  const amount = `${count > 1 ? 'up to ' : ''}${formatInterval(most / 1000)}`;
-  return count
-    ? [warning(`${formatCount(count, 'marker')} will shift in time, by ${amount}.`)]
-    : [];
+function describeDuration(before: Timeline, after: Timeline): string {
+  const [was, willBe] = [formatClock(before.duration), formatClock(after.duration)];
+  return was === willBe
+    ? `The duration stays ${was}.`
+    : `The duration becomes ${willBe}, from ${was}.`;
 }
 
 /** What a change of tempo, meter, length or PPQ does to the rest of the project. */
 export function consequences(before: Timeline, after: Timeline): Remark[] {
-  function countNewly(select: (timeline: Timeline) => Entry[]): number {
-    const already = new Set(select(before).map(({ event }) => event.id));
-    return select(after).filter(({ event }) => !already.has(event.id)).length;
-  }
-  const fates: [number, string][] = [
-    [countNewly(strandedEntries), 'be stranded on a beat or tick that the bar no longer has'],
-    [countNewly(entriesPastEnd), 'be left past the end'],
-    [countMovedByPpq(before.doc, after.doc.project.ppq), 'move to the nearest tick'],
-    [countNewly(collidingEntries), 'share a position with another of the same kind'],
+  const warnings = [
+    describeFate(
+      newly(strandedEntries, before, after).length,
+      'be stranded on a beat or tick that the bar no longer has',
+    ),
+    describeFate(newly(entriesPastEnd, before, after).length, 'be left past the end'),
+    describeFate(countMovedByPpq(before.doc, after.doc.project.ppq), 'move to the nearest tick'),
+    describeCollision(newly(collidingEntries, before, after)),
+    describeRedirection(before, after),
+    describeShift(before, after, 'will shift'),
   ];
   return [
-    ...fates
-      .filter(([count]) => count > 0)
-      .map(([count, fate]) => warning(`${formatCount(count, 'event')} will ${fate}.`)),
-    ...shiftRemarks(before, after),
-    durationRemark(before, after),
+    ...warnings.filter((text) => text !== undefined).map(warning),
+    fact(describeDuration(before, after)),
   ];
 }

@@ -7,6 +7,7 @@ import { buildTimeline } from '@/timing/timeline';
 import { timelineOf } from '../../test/support/projects';
 import { consequences } from './consequences';
 import type { Remark } from './remark';
+import { deletionReport } from './reports';
 import { tempoRemarks } from './tempoRemarks';
 
 const texts = (remarks: Remark[]) => remarks.map(({ text }) => text);
@@ -30,7 +31,7 @@ test('a coarser PPQ counts what moves and what collides', () => {
   const before = timelineOf({ markers: [['1.4.479'], ['2']] });
   assert.deepEqual(texts(consequences(before, buildTimeline(changePpq(before.doc, 24)))), [
     '1 event will move to the nearest tick.',
-    '2 events will share a position with another of the same kind.',
+    '2 events will share a position: Cue and Cue at 2.1.0.',
     '1 marker will shift in time, by 1 ms.',
     'The duration stays 0:00:16.000.',
   ]);
@@ -54,4 +55,22 @@ test('the tempo is also given in the felt beat', () => {
   assert.equal(felt('2/2'), 'In 2/2, that is 60 half notes a minute.');
   assert.equal(felt('7/8'), 'In 7/8, that is 240 eighth notes a minute.');
   assert.equal(felt('3/4'), undefined);
+});
+
+test('a meter that pushes the end of a rit. past its a tempo says that the ramp changes', () => {
+  const tempo = ['1 120', '3 120 linear', '4.4.479 60', '5 120'];
+  const after = timelineOf({ tempo, meter: ['1 4/4', '4 3/4', '5 4/4'] });
+  assert.equal(
+    texts(consequences(timelineOf({ tempo }), after))[1],
+    'The ramp from 3.1.0 will lead to 120 BPM, and no longer to 60 BPM.',
+  );
+});
+
+test('a delete reports what it stranded and shifted', () => {
+  const project = { markers: [['5.4'], ['7']], meter: ['1 3/4', '5 4/4'] };
+  const before = timelineOf(project);
+  assert.equal(
+    deletionReport(before.meter[1]!, before, timelineOf({ ...project, meter: ['1 3/4'] })),
+    'Deleted 4/4 at 5.1.0. That stranded 1 event. 1 marker shifted in time, by 1.000 s.',
+  );
 });

@@ -33,7 +33,7 @@ export async function startApp({
   return {
     library: await loadLibrary(projects, toasts, now),
     toasts,
-    overlays: createOverlays(),
+    overlays: createOverlays(toasts),
     deliver: createDelivery(fileWriter, sharer),
     notice,
     newId,

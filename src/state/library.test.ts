@@ -44,7 +44,7 @@ test('the toast of a delete undoes it, until the next edit', async () => {
   const { library, toast } = await libraryWith(projectOf({ markers: [['3']] }));
   const remove = {
     label: 'delete marker',
-    announcement: 'Deleted.',
+    report: () => 'Deleted.',
     apply: (doc: ProjectDocument) => removeEvent(doc, 'c1'),
   };
   await library.edit('p', remove);

@@ -3,6 +3,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Clock, Project, ProjectDocument } from '@/project/records';
 import { createQueue } from '@/storage/queue';
 import type { ProjectRepository } from '@/storage/repository';
+import type { Timeline } from '@/timing/timeline';
 import { embedName } from '@/wording/names';
 
 import { deriveOpenProject, type OpenProject, type LastEdit } from './openProject';
@@ -23,13 +24,15 @@ export interface Edit {
   /** The event that lists should bring into view. */
   readonly eventId?: string;
   /** Said in a toast that offers Undo. */
-  readonly announcement?: string;
+  readonly report?: (before: Timeline, after: Timeline) => string;
 }
 
 /** A write resolves to whether it was saved. It never rejects: a failure shows a toast. */
 export interface Library {
   readonly store: StoreApi<LibraryState>;
   open(projectId: string): Promise<void>;
+  /** The open project, once every write asked for so far has ended. */
+  whenSaved(projectId: string): Promise<OpenProject | undefined>;
   add(doc: ProjectDocument): Promise<boolean>;
   edit(projectId: string, edit: Edit): Promise<boolean>;
   undo(projectId: string): Promise<boolean>;
@@ -99,9 +102,10 @@ export async function loadLibrary(
 
   async function edit(
     projectId: string,
-    { label, apply, eventId, announcement }: Edit,
+    { label, apply, eventId, report }: Edit,
   ): Promise<boolean> {
-    const stored = ifOpen(projectId)?.timeline.doc ?? (await repository.get(projectId));
+    const before = ifOpen(projectId)?.timeline;
+    const stored = before?.doc ?? (await repository.get(projectId));
     if (!stored) {
       toasts.show({ message: 'That project has been deleted.', isError: true });
       return false;
@@ -109,8 +113,12 @@ export async function loadLibrary(
     const edited = apply(stored);
     if (edited === stored) return true;
     await commit(edited, stored, { label, eventId, before: stored });
-    if (announcement && ifOpen(projectId)) {
-      toasts.show({ message: announcement, onUndo: () => void write(() => undo(projectId)) });
+    const after = ifOpen(projectId)?.timeline;
+    if (report && before && after) {
+      toasts.show({
+        message: report(before, after),
+        onUndo: () => void write(() => undo(projectId)),
+      });
     }
     return true;
   }
@@ -144,6 +152,7 @@ export async function loadLibrary(
   return {
     store,
     open: (projectId) => enqueue(() => open(projectId)),
+    whenSaved: (projectId) => enqueue(async () => ifOpen(projectId)),
     add: (doc) => write(() => commit(doc)),
     edit: (projectId, change) => write(() => edit(projectId, change)),
     undo: (projectId) => write(() => undo(projectId)),

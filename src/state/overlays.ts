@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import type { Toasts } from './toasts';
+
 /** A sheet, menu or dialog. Later ones lie above earlier ones. */
 export interface Overlay {
   readonly key: number;
@@ -13,7 +15,7 @@ export interface Overlays {
   readonly remove: (key: number) => void;
 }
 
-export function createOverlays(): Overlays {
+export function createOverlays(toasts: Toasts): Overlays {
   const store: Overlays['store'] = createStore(() => ({ stack: [] as readonly Overlay[] }));
   let nextKey = 0;
   return {
@@ -21,7 +23,10 @@ export function createOverlays(): Overlays {
     show(content) {
       const { stack } = store.getState();
       const isDoubleTap = stack.some((overlay) => overlay.content.type === content.type);
-      if (!isDoubleTap) store.setState({ stack: [...stack, { key: nextKey++, content }] });
+      if (isDoubleTap) return;
+      // An old toast would cover the overlay, and its Undo would change the project under it.
+      if (!toasts.store.getState().toast?.isError) toasts.dismiss();
+      store.setState({ stack: [...stack, { key: nextKey++, content }] });
     },
     remove(key) {
       store.setState(({ stack }) => ({ stack: stack.filter((overlay) => overlay.key !== key) }));

@@ -2,11 +2,11 @@ import type { ReactNode } from 'react';
 
 import { consequences } from '@/forecast/consequences';
 import type { Remark } from '@/forecast/remark';
+import { rescaleReport } from '@/forecast/reports';
 import { parseBpm, parseLength } from '@/input/numbers';
 import { allValid } from '@/input/parsed';
 import { parseProjectName } from '@/input/text';
 import { PPQ_CHOICES } from '@/project/limits';
-import { countMovedByPpq } from '@/project/rescale';
 import {
   NEW_PROJECT_SETUP,
   applySetup,
@@ -16,7 +16,7 @@ import {
 } from '@/project/setup';
 import { useApp } from '@/state/app';
 import { buildTimeline, type Timeline } from '@/timing/timeline';
-import { formatBpm, formatCount } from '@/wording/numbers';
+import { formatBpm } from '@/wording/numbers';
 
 import { goToProject } from '../frame/navigation';
 import { InputField, PillsField } from '../primitives/Field';
@@ -116,11 +116,10 @@ export function ProjectEditor({ timeline }: { readonly timeline: Timeline }): Re
 
   function save(setup: ProjectSetup): Promise<boolean> {
     const isRescaled = setup.ppq !== doc.project.ppq;
-    const moved = formatCount(countMovedByPpq(doc, setup.ppq), 'event');
     return library.edit(doc.project.id, {
       label: isRescaled ? 'change PPQ' : 'edit project',
       apply: (current) => applySetup(current, setup, newId),
-      announcement: isRescaled ? `PPQ is now ${setup.ppq}. Rounding moved ${moved}.` : undefined,
+      report: isRescaled ? rescaleReport : undefined,
     });
   }
 

@@ -1,10 +1,11 @@
-import { useMemo, type ComponentType } from 'react';
+import { useMemo, type ComponentType, type ReactElement } from 'react';
 
 import { positionOf, type EventKind, type Position } from '@/project/records';
-import { useApp } from '@/state/app';
+import { findEntry } from '@/timing/queries';
 import type { Entry } from '@/timing/timeline';
 
 import { cursorPosition } from '../workspace/cursor';
+import { useProjectSheet } from '../workspace/useProjectSheet';
 import { useWorkspace } from '../workspace/useWorkspace';
 import type { EventEditorProps } from './EventSheet';
 import { MarkerEditor } from './MarkerEditor';
@@ -19,20 +20,31 @@ interface Editors {
   readonly edit: (entry: Entry) => void;
 }
 
-export function useEditors(): Editors {
-  const { overlays } = useApp();
-  const { project, cursor } = useWorkspace();
+function editorFor(kind: EventKind, props: EventEditorProps<Entry>): ReactElement {
+  // An entry's kind picks the editor for that kind, which the type checker cannot see.
+  const Editor = EDITORS[kind] as ComponentType<EventEditorProps<Entry>>;
+  return <Editor {...props} />;
+}
 
-  return useMemo<Editors>(() => {
-    function show(kind: EventKind, start: Position, entry?: Entry): void {
-      // An entry's kind picks the editor for that kind, which the type checker cannot see.
-      const Editor = EDITORS[kind] as ComponentType<EventEditorProps<Entry>>;
-      overlays.show(<Editor project={project} entry={entry} start={start} />);
-    }
-    return {
+export function useEditors(): Editors {
+  const showSheet = useProjectSheet();
+  const { cursor } = useWorkspace();
+
+  return useMemo<Editors>(
+    () => ({
       add: (kind, start) =>
-        show(kind, start ?? cursorPosition(project.timeline, cursor.getState())),
-      edit: (entry) => show(entry.kind, positionOf(entry.event), entry),
-    };
-  }, [overlays, project, cursor]);
+        showSheet((project) =>
+          editorFor(kind, {
+            project,
+            start: start ?? cursorPosition(project.timeline, cursor.getState()),
+          }),
+        ),
+      edit: ({ kind, event }) =>
+        showSheet((project) => {
+          const entry = findEntry(project.timeline, event.id);
+          return entry && editorFor(kind, { project, entry, start: positionOf(entry.event) });
+        }),
+    }),
+    [showSheet, cursor],
+  );
 }

@@ -12,20 +12,21 @@ import { Menu, type MenuItem } from '../overlays/Menu';
 import { Floating } from '../primitives/Floating';
 import { FloatingButton, IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
+import { useProjectSheet } from './useProjectSheet';
 import { useWorkspace } from './useWorkspace';
 
 export function WorkspaceHeader(): ReactNode {
   const { library, overlays } = useApp();
   const shape = useWindowShape();
-  const { project } = useWorkspace();
-  const { timeline, lastEdit } = project;
+  const showSheet = useProjectSheet();
+  const { timeline, lastEdit } = useWorkspace().project;
   const { id, name, revisionLabel, lengthBars } = timeline.doc.project;
 
   const items: MenuItem[] = [
     {
       label: 'Edit project',
       icon: 'setup',
-      onChoose: () => overlays.show(<ProjectEditor timeline={timeline} />),
+      onChoose: () => showSheet((project) => <ProjectEditor timeline={project.timeline} />),
     },
     {
       label: lastEdit ? `Undo ${lastEdit.label}` : 'Undo',
@@ -52,7 +53,7 @@ export function WorkspaceHeader(): ReactNode {
         <IconButton
           icon="share"
           label="Export"
-          onPress={() => overlays.show(<ExportSheet project={project} />)}
+          onPress={() => showSheet((project) => <ExportSheet project={project} />)}
         />
         <IconButton
           icon="more"

@@ -64,6 +64,8 @@ test('a meter for one bar adds the return, unless the next bar has its own or is
   assert.deepEqual(forOneBar(6), ['1 4/4', '5 3/4', '6 7/8', '7 3/4']);
   assert.deepEqual(forOneBar(4), ['1 4/4', '4 7/8', '5 3/4']);
   assert.deepEqual(forOneBar(8), ['1 4/4', '5 3/4', '8 7/8']);
+  assert.deepEqual(forOneBar(1), ['1 7/8', '2 4/4', '5 3/4']);
+  assert.deepEqual(forOneBar(5), ['1 4/4', '5 7/8', '6 3/4']);
   assert.deepEqual(forOneBar(1, 'm1'), ['1 7/8', '2 4/4', '5 3/4']);
   assert.deepEqual(forOneBar(5, 'm2'), ['1 4/4', '5 7/8', '6 4/4']);
 });

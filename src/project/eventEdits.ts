@@ -72,13 +72,18 @@ export function removeEvent(doc: ProjectDocument, eventId: string): ProjectDocum
   });
 }
 
-/** Also returns to the earlier meter, unless the next bar has its own or lies past the end. */
+/**
+ * Takes the bar over from any meter in it, and then returns to the earlier meter, unless the next
+ * bar has its own or lies past the end.
+ */
 export function putMeterForOneBar(
   doc: ProjectDocument,
   values: EventValues<MeterEvent>,
   returnId: string,
 ): ProjectDocument {
-  const changed = putMeter(doc, values);
+  const changed = doc.meter
+    .filter(({ id, bar }) => bar === values.bar && id !== values.id)
+    .reduce((rest, { id }) => removeEvent(rest, id), putMeter(doc, values));
   const nextBar = values.bar + 1;
   if (nextBar > doc.project.lengthBars || changed.meter.some(({ bar }) => bar === nextBar)) {
     return changed;

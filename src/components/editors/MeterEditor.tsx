@@ -65,7 +65,7 @@ export function MeterEditor({ project, entry, start }: EventEditorProps<MeterEnt
       <MeterFields value={draft.meter} onChange={set('meter')} />
       <Checkbox
         label="This bar only"
-        hint="The next bar returns to the earlier meter."
+        hint="Replaces this bar’s meter. The earlier one then returns, unless another follows."
         isChecked={draft.isForOneBar}
         onChange={set('isForOneBar')}
       />

@@ -27,14 +27,17 @@ export function TempoEditor({ project, entry, start }: EventEditorProps<TempoEnt
   const { draft, isChanged, set } = useDraft(() => ({
     id: entry?.event.id ?? newId(),
     position: draftPosition(start),
-    bpm: formatBpm(entry?.event.bpm ?? bpmAt(timeline.curve, absTickOf(timeline.grid, start))),
+    bpm: entry && formatBpm(entry.event.bpm),
     curve: entry?.event.curve ?? 'hold',
     keepsRamp: true,
   }));
 
   const { id, curve } = draft;
   const { position } = readPosition(draft.position, timeline);
-  const { value: bpm, error: bpmError } = parseBpm(draft.bpm);
+  // Until one is typed, a new tempo takes the tempo in force at its position.
+  const bpmText =
+    draft.bpm ?? formatBpm(bpmAt(timeline.curve, absTickOf(timeline.grid, position ?? start)));
+  const { value: bpm, error: bpmError } = parseBpm(bpmText);
   const arrival = position && rampArrivalAt(timeline, position, id);
   const put = arrival && draft.keepsRamp ? putTempoAfterRamp : putTempo;
   const apply =
@@ -69,7 +72,7 @@ export function TempoEditor({ project, entry, start }: EventEditorProps<TempoEnt
         label="BPM"
         kind="decimal"
         unit="quarter notes"
-        value={draft.bpm}
+        value={bpmText}
         onChange={set('bpm')}
         error={bpmError}
       />

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { shallow } from 'zustand/shallow';
 
 export interface Draft<T> {
   readonly draft: T;
@@ -14,7 +13,7 @@ export function useDraft<T extends object>(makeInitial: () => T): Draft<T> {
   const [draft, setDraft] = useState(initial);
   return {
     draft,
-    isChanged: !shallow(draft, initial),
+    isChanged: JSON.stringify(draft) !== JSON.stringify(initial),
     set: (field) => (value) => setDraft((current) => ({ ...current, [field]: value })),
   };
 }

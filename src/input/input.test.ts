@@ -62,6 +62,7 @@ test('a time is seconds, m:ss or h:mm:ss', () => {
   assertReads(parseTime, 83.5, ['1:23.5', '83,5', '0:01:23.500', ' 1 : 23,5 ', '１：２３．５']);
   assertRefuses(parseTime, {
     '01:00:12:05': /timecode/,
+    '00:01:23;12': /timecode/,
     '1:75': /under 60/,
     '1.23.5': /one decimal/,
     '1:': /such as/,
@@ -74,6 +75,7 @@ test('names are trimmed and counted in code points, and never cut', () => {
   assertRefuses(parseMarkerName, {
     ['x'.repeat(61)]: /61 characters.*60/,
     '  ': /Enter a name/,
+    '\u200b': /Enter a name/,
     'a\0b': /Character 2/,
     '🎬\ud83c': /Character 2/,
   });

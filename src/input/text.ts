@@ -5,6 +5,8 @@ import type { Parsed } from './parsed';
 // Control codes and halves of a surrogate pair do not survive storage, UTF-8 or a spreadsheet.
 const UNSTORABLE = /(?![\t\n])[\p{Cc}\p{Cs}]/u;
 
+const VISIBLE = /[^\s\p{Default_Ignorable_Code_Point}]/u;
+
 export function withUnixLineBreaks(text: string): string {
   return text.replace(/\r\n|[\r\v\f\u0085\u2028\u2029]/g, '\n');
 }
@@ -22,7 +24,7 @@ function checkText(value: string, maxLength: number): Parsed<string> {
 
 function parseName(typed: string, maxLength: number): Parsed<string> {
   const name = typed.trim();
-  return name ? checkText(name, maxLength) : { error: 'Enter a name.' };
+  return VISIBLE.test(name) ? checkText(name, maxLength) : { error: 'Enter a name.' };
 }
 
 export function parseProjectName(typed: string): Parsed<string> {

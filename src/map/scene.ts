@@ -85,8 +85,9 @@ export function createSceneComposer(
     });
     const meterLabels = layOutLabels(meter, endTick, viewport, {
       lanes: 1,
-      minColumnWidth: 70,
-      textOf: ({ event }, count) => formatMeter(event) + (count === 1 ? '' : ` +${count - 1}`),
+      minColumnWidth: meter.length < 100 ? 70 : 84,
+      textOf: ({ event }, count) =>
+        count === 1 ? formatMeter(event) : formatCount(count, 'meter'),
       widthOf: (text) => Math.max(LANE_HEIGHT, textWidth(text) + 12),
     });
     const markerLines = markerLabels.flatMap(({ from, to, lane }) =>

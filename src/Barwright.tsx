@@ -9,6 +9,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { OpenFailureScreen } from '@/components/frame/ProblemScreens';
+import { OverlayHost } from '@/components/overlays/OverlayHost';
 import { AppContext, startApp, type App } from '@/state/app';
 import type { Services } from '@/state/services';
 import { causeOfOpenFailure, type OpenFailure } from '@/storage/openFailure';
@@ -22,16 +23,13 @@ function Screens({ started }: { readonly started: App | OpenFailure }): ReactNod
   useEffect(() => {
     hideSplash();
   }, []);
-  if (typeof started === 'string') {
-    return (
-      <SafeAreaProvider>
-        <OpenFailureScreen cause={started} />
-      </SafeAreaProvider>
-    );
-  }
+  if (typeof started === 'string') return <OpenFailureScreen cause={started} />;
   return (
     <AppContext value={started}>
-      <ExpoRoot context={routes} />
+      {/* Above the router, which remounts its layouts on a browser's Back and would drop a draft. */}
+      <OverlayHost>
+        <ExpoRoot context={routes} />
+      </OverlayHost>
     </AppContext>
   );
 }
@@ -56,7 +54,9 @@ export function createBarwright(services: Services): ComponentType {
       <PaletteContext value={palette}>
         <GestureHandlerRootView style={{ flex: 1, backgroundColor: palette.page }}>
           <StatusBar style="auto" />
-          {started && (hasFont || fontError) && <Screens started={started} />}
+          <SafeAreaProvider>
+            {started && (hasFont || fontError) && <Screens started={started} />}
+          </SafeAreaProvider>
         </GestureHandlerRootView>
       </PaletteContext>
     );

@@ -5,6 +5,7 @@ export const GUTTER = 16;
 export const RADIUS = 10;
 export const HAIRLINE = StyleSheet.hairlineWidth;
 export const MOTION_MS = 200;
+export const DOUBLE_TAP_MS = 500;
 export const MONO_FONT = 'RobotoMono';
 
 /** `split`: the project list sits beside the workspace. `low`: a phone on its side. */

@@ -45,6 +45,8 @@ test.describe('accessibility', () => {
       await keyboard.press('Tab');
       await expect(user.dialog.locator(':focus')).toHaveCount(1);
     }
+    await user.pills('PPQ').first().press('Space');
+    await expect(user.pills('PPQ').first()).toBeChecked();
     await user.field('Name').pressSequentially('Reel 3');
     await keyboard.press('Tab');
     await expect(user.field('Length')).toBeFocused();

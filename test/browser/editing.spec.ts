@@ -5,6 +5,7 @@ import { SAMPLE_CUE } from './user';
 test('a project is renamed, and deleted only after a confirmation', async ({ user }) => {
   await user.create({ Name: 'Reel 3' });
   await user.tap('Back to projects', 'Actions for Reel 3', 'Rename');
+  await expect(user.field('Name')).toBeFocused();
   await user.save({ Name: '  Finale ' });
   await user.closeWith('Actions for Finale', 'Delete', 'Cancel');
   await user.tap('Actions for Finale', 'Delete');
@@ -82,6 +83,22 @@ test('turning the phone keeps an open sheet in view, with what was typed', async
     await expect(user.button('Save')).toBeInViewport({ ratio: 1 });
   }
   await expect(user.field('Name')).toHaveValue('Reel 3');
+});
+
+test('a swipe deletes on release, even if the screen is left at once', async ({ user }) => {
+  await user.load(projectOf({ tempo: ['1 120', '5 60'] }));
+  await user.tab('Events');
+  await user.swipeAway(/60\.00 BPM/);
+  await user.tap('Back to projects');
+  await expect.poll(() => user.sql('SELECT bpm FROM tempo_events')).toEqual([{ bpm: 120 }]);
+});
+
+test('a new tempo takes the tempo at its position, until one is typed', async ({ user }) => {
+  await user.load(SAMPLE_CUE);
+  await user.beginAdding('tempo', { Bar: 70 });
+  await expect(user.field('BPM')).toHaveValue('132.50');
+  await user.fill({ BPM: 100, Bar: 2 });
+  await expect(user.field('BPM')).toHaveValue('100');
 });
 
 test('a missing initial tempo is added from its issue', async ({ user }) => {

@@ -61,7 +61,7 @@ test('Semicolon and Raw', async ({ user }) => {
   await user.fill({ Form: 'Semicolon' });
   expect((await shareAsPreviewed(user, ';')).text).toContain(';60,50;');
   await user.fill({ Form: 'Raw' });
-  await user.sees('0 cells got an apostrophe');
+  await user.sees('No apostrophes added');
   expect((await shareAsPreviewed(user)).text).toMatch(/^type,.*,007,hit,=1\+1/s);
 });
 

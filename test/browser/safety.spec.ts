@@ -1,6 +1,6 @@
 import { projectOf } from '../support/projects';
 import { expect, test } from './fixtures';
-import { User } from './user';
+import { SAMPLE_CUE, User } from './user';
 
 test('a full database shows a toast, keeps what was typed, and saves once there is room', async ({
   user,
@@ -47,6 +47,54 @@ test('typed text is dropped only after a question', async ({ user }) => {
   await expect(user.field('Name')).toHaveValue('Half a thought');
   await user.closeWith('Cancel', 'Discard');
   await user.sees('No projects yet');
+});
+
+test("a browser's Back keeps what was typed", async ({ user, page }) => {
+  await user.create({ Name: 'Reel 3' });
+  await user.beginAdding('marker', { Name: 'Half a thought' });
+  await page.goBack();
+  await user.sees('1 project');
+  await user.save();
+  expect(await user.sql('SELECT name FROM markers')).toEqual([{ name: 'Half a thought' }]);
+});
+
+test('an undo cannot change the project under a sheet', async ({ user, page }) => {
+  await user.load(projectOf({ markers: [['3.2.240', 'Door slam']] }));
+  await user.tap('Project menu', 'Edit project');
+  await user.save({ PPQ: 96 });
+  await user.tap(/^Door slam/);
+  await expect(user.field('Tick')).toHaveValue('48');
+  await expect(user.button('Undo')).toHaveCount(0);
+
+  await user.tap('Cancel', 'Project menu', 'Edit project');
+  await user.save({ PPQ: 960 });
+  // In one instant, so that the undo is still being written when the sheet is asked for.
+  const controls = await Promise.all(
+    ['Undo', /^Door slam/].map((name) => user.button(name).elementHandle()),
+  );
+  await page.evaluate(
+    (all) => all.forEach((control) => (control as HTMLElement).click()),
+    controls,
+  );
+  await expect(user.field('Tick')).toHaveValue('48');
+});
+
+test('a slow double tap on a row does not reach the Delete that slides under it', async ({
+  user,
+  page,
+}) => {
+  await user.load(SAMPLE_CUE);
+  await user.tab('Events');
+  await user.tap(/^17\.1\.0/);
+  await user.button('Delete').tap({ trial: true });
+  const { x, y } = (await user.button('Delete').boundingBox())!;
+  await user.closeWith('Cancel');
+  for (let taps = 0; taps < 2; taps++) {
+    await page.touchscreen.tap(x + 20, y + 20);
+    await page.waitForTimeout(250);
+  }
+  await user.closeWith('Cancel');
+  expect(await user.sql('SELECT id FROM tempo_events')).toHaveLength(12);
 });
 
 test('any text comes back as typed on every screen, and too much is not cut', async ({

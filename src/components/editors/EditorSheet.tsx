@@ -5,6 +5,7 @@ import type { Remark } from '@/forecast/remark';
 import { HAIRLINE } from '@/theme/metrics';
 import { themedStyles } from '@/theme/themed';
 
+import { DestructiveButton } from '../overlays/DestructiveButton';
 import { Sheet } from '../overlays/Sheet';
 import { useOverlay } from '../overlays/useOverlay';
 import { Button } from '../primitives/Button';
@@ -79,10 +80,9 @@ export function EditorSheet({
       {children}
       {facts.length > 0 && <Remarks remarks={facts} />}
       {onDelete && (
-        <Button
+        <DestructiveButton
           label="Delete"
           icon="delete"
-          look="destructive"
           onPress={closingAfter(onDelete)}
           style={styles.delete}
         />

@@ -28,8 +28,9 @@ export function CsvPreview({ file, style, audit }: CsvPreviewProps): ReactNode {
       {file ? (
         <FileSummary file={file} icon="table" entries={rows}>
           <Text variant="footnote" color="grey">
-            {formatCount(apostrophes, 'cell')} got an apostrophe
-            {apostrophes > 0 && ', to stay text'}
+            {apostrophes > 0
+              ? `${formatCount(apostrophes, 'cell')} got an apostrophe, to stay text`
+              : 'No apostrophes added'}
           </Text>
         </FileSummary>
       ) : (

@@ -5,6 +5,7 @@ import type { DeliveryOutcome, ShareAnchor } from '@/export/delivery';
 import type { ExportFile } from '@/export/exportFile';
 import { useApp } from '@/state/app';
 import type { Toast } from '@/state/toasts';
+import { DOUBLE_TAP_MS } from '@/theme/metrics';
 
 import { Button } from '../primitives/Button';
 
@@ -20,15 +21,13 @@ const TOASTS: Record<DeliveryOutcome, Toast> = {
   shareFailed: { message: 'The file could not be shared. Try again.', isError: true },
 };
 
-// A share can end before the second half of a double tap arrives.
-const DOUBLE_TAP_MS = 500;
-
 export function ShareButton({ file }: { readonly file: ExportFile | undefined }): ReactNode {
   const { deliver, toasts } = useApp();
   const frame = useRef<View>(null);
   const lastTap = useRef<{ file: ExportFile; time: number }>(undefined);
 
   async function share(chosen: ExportFile): Promise<void> {
+    // A share can end before the second half of a double tap arrives.
     const time = performance.now();
     if (lastTap.current?.file === chosen && time - lastTap.current.time < DOUBLE_TAP_MS) return;
     lastTap.current = { file: chosen, time };

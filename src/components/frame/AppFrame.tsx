@@ -7,7 +7,6 @@ import { useApp } from '@/state/app';
 import { HAIRLINE, useWindowShape } from '@/theme/metrics';
 import { themedStyles } from '@/theme/themed';
 
-import { OverlayHost } from '../overlays/OverlayHost';
 import { Notice } from '../projects/Notice';
 import { ProjectList } from '../projects/ProjectList';
 import { tapLightly } from './haptics';
@@ -35,25 +34,23 @@ export function AppFrame(): ReactNode {
   );
 
   return (
-    <OverlayHost>
-      <View style={styles.panes}>
-        {isSplit && (
-          <View style={styles.sidebar}>
-            <ProjectList />
-          </View>
-        )}
-        <View role="main" style={styles.main}>
-          <Stack
-            screenOptions={{
-              headerShown: false,
-              animation,
-              contentStyle: styles.main,
-              fullScreenGestureEnabled: false,
-            }}
-          />
+    <View style={styles.panes}>
+      {isSplit && (
+        <View style={styles.sidebar}>
+          <ProjectList />
         </View>
+      )}
+      <View role="main" style={styles.main}>
+        <Stack
+          screenOptions={{
+            headerShown: false,
+            animation,
+            contentStyle: styles.main,
+            fullScreenGestureEnabled: false,
+          }}
+        />
       </View>
-    </OverlayHost>
+    </View>
   );
 }
 

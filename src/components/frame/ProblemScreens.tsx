@@ -76,12 +76,12 @@ export function DeadEndScreen({ cause }: { readonly cause: keyof typeof DEAD_END
   );
 }
 
-export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
+export function CrashScreen({ retry }: Partial<ErrorBoundaryProps>): ReactNode {
   const { overlays } = useApp();
 
   async function recover(): Promise<void> {
     overlays.store.setState({ stack: [] });
-    await retry();
+    await retry?.();
     goToProjectList();
   }
 

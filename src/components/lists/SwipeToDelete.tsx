@@ -8,6 +8,7 @@ import { Text } from '../primitives/Text';
 import { Touchable, type TouchableProps } from '../primitives/Touchable';
 
 const DELETE_DISTANCE = 110;
+const BRISK_SPRING = { mass: 0.2 };
 
 interface SwipeToDeleteProps extends TouchableProps {
   /** What the row shows. The list recycles rows, and a swipe must not pass to the next item. */
@@ -44,7 +45,10 @@ export function SwipeToDelete({
     deleteShown.current = onDelete;
   });
   useEffect(() => {
-    if (deleteSwiped.current) swipeable.current?.reset();
+    if (!deleteSwiped.current) return;
+    swipeable.current?.reset();
+    // Only closing turns off the tap handler of an open row, which would swallow presses.
+    swipeable.current?.close();
     deleteSwiped.current = undefined;
   }, [itemId]);
 
@@ -66,11 +70,12 @@ export function SwipeToDelete({
       rightThreshold={DELETE_DISTANCE}
       // Leaves a drag to the right to the system's back gesture.
       dragOffsetFromLeftEdge={10_000}
+      animationOptions={BRISK_SPRING}
       renderRightActions={renderStrip}
       childrenContainerStyle={useStyles().cover}
       onSwipeableOpenStartDrag={begin}
       onSwipeableClose={end}
-      onSwipeableOpen={deleteOrReturn}
+      onSwipeableWillOpen={deleteOrReturn}
     >
       {/* A mouse swipe ends in a click on the row. */}
       <Touchable {...row} onPress={() => deleteSwiped.current ?? onPress?.()} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '../primitives/Button';
 import { Text } from '../primitives/Text';
 import { Card } from './Card';
+import { DestructiveButton } from './DestructiveButton';
 import { useOverlay } from './useOverlay';
 
 interface ConfirmProps {
@@ -25,7 +26,7 @@ export function Confirm({
   const buttons = (
     <>
       <Button label={cancelLabel} look="plain" onPress={close} />
-      <Button label={confirmLabel} look="destructive" onPress={() => close(onConfirm)} />
+      <DestructiveButton label={confirmLabel} onPress={() => close(onConfirm)} />
     </>
   );
   return (

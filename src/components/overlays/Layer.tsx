@@ -1,7 +1,6 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { BackHandler, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 
-import { MOTION_MS } from '@/theme/metrics';
 import { themedStyles } from '@/theme/themed';
 
 import { Fade } from './Fade';
@@ -58,15 +57,8 @@ const Frame = Platform.OS === 'web' ? BrowserFrame : PhoneFrame;
 /** Dims and blocks all that lies under a sheet or a card. */
 export function Layer({ title, onDismiss, children }: LayerProps): ReactNode {
   const styles = useStyles();
-  const { isTop, isLeaving } = useOverlay();
+  const { isTop, hasArrived, isLeaving } = useOverlay();
   const dismiss = (): void => (isLeaving ? undefined : onDismiss());
-
-  // Otherwise the second half of a double tap would close what the first half opened.
-  const [hasArrived, setHasArrived] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setHasArrived(true), 2 * MOTION_MS);
-    return () => clearTimeout(timer);
-  }, []);
 
   return (
     <Frame title={title} onDismiss={dismiss}>

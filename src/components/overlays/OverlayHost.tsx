@@ -1,11 +1,13 @@
 import { useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useApp } from '@/state/app';
 import type { Overlay } from '@/state/overlays';
-import { MOTION_MS } from '@/theme/metrics';
+import { DOUBLE_TAP_MS, MOTION_MS } from '@/theme/metrics';
 
+import { CrashScreen } from '../frame/ProblemScreens';
 import { ToastSlot } from './ToastSlot';
 import { OverlayContext } from './useOverlay';
 
@@ -31,6 +33,14 @@ export function OverlayHost({ children }: PropsWithChildren): ReactNode {
   );
 }
 
+function Crashed(): ReactNode {
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <CrashScreen />
+    </View>
+  );
+}
+
 interface PresenceProps {
   readonly overlay: Overlay;
   readonly isTop: boolean;
@@ -40,6 +50,13 @@ interface PresenceProps {
 function Presence({ overlay, isTop }: PresenceProps): ReactNode {
   const { overlays } = useApp();
   const [leaving, setLeaving] = useState<{ next?: () => unknown }>();
+
+  const [hasArrived, setHasArrived] = useState(false);
+
+  useEffect(() => {
+    const timer = setTimeout(() => setHasArrived(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
 
   useEffect(() => {
     if (!leaving) return undefined;
@@ -53,8 +70,8 @@ function Presence({ overlay, isTop }: PresenceProps): ReactNode {
 
   const close = (next?: () => unknown): void => setLeaving((earlier) => earlier ?? { next });
   return (
-    <OverlayContext value={{ isTop, isLeaving: leaving !== undefined, close }}>
-      {overlay.content}
+    <OverlayContext value={{ isTop, hasArrived, isLeaving: leaving !== undefined, close }}>
+      <ErrorBoundary FallbackComponent={Crashed}>{overlay.content}</ErrorBoundary>
     </OverlayContext>
   );
 }

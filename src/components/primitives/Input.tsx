@@ -1,5 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, use, useCallback, type ReactNode } from 'react';
 import { Keyboard, Platform, TextInput, type TextInputProps } from 'react-native';
 
 import { RADIUS, TOUCH_TARGET } from '@/theme/metrics';
@@ -33,11 +33,26 @@ export interface InputProps {
   readonly isInvalid?: boolean;
 }
 
-export function Input({ label, kind, onChange, isInvalid, ...props }: InputProps): ReactNode {
+export function Input({
+  label,
+  kind,
+  onChange,
+  autoFocus,
+  isInvalid,
+  ...props
+}: InputProps): ReactNode {
   const styles = useStyles();
   const { isInSheet, onSubmit } = use(FormContext);
   // The sheet's own input lifts it over a phone's keyboard, but throws on blur in a browser.
   const Control = isInSheet && Platform.OS !== 'web' ? BottomSheetTextInput : TextInput;
+
+  // Not the input's own autoFocus, which comes before a browser has put the dialog on the page.
+  const focusOnArrival = useCallback(
+    (input: Pick<TextInput, 'focus'> | null | undefined) => {
+      if (autoFocus && input) requestAnimationFrame(() => input.focus());
+    },
+    [autoFocus],
+  );
 
   function submitFromHardwareKeyboard(): void {
     if (!Keyboard.isVisible()) onSubmit?.();
@@ -45,6 +60,7 @@ export function Input({ label, kind, onChange, isInvalid, ...props }: InputProps
 
   return (
     <Control
+      ref={focusOnArrival}
       {...KEYBOARDS[kind]}
       {...props}
       maxFontSizeMultiplier={1.5}

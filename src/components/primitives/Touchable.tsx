@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
@@ -17,10 +18,18 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 
 /** The base of every control: a role, a thumb-sized target, and a pressed and a disabled look. */
 export function Touchable({ style, onPress, ...props }: TouchableProps): ReactNode {
+  // In a browser, Space presses only what has the role of a button.
+  function onKeyDown(event: KeyboardEvent): void {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    onPress?.();
+  }
+
   return (
     <Pressable
       role="button"
       {...props}
+      {...(Platform.OS === 'web' && props.role && ({ onKeyDown } as object))}
       disabled={!onPress}
       onPress={() => onPress?.()}
       style={({ pressed }) => [

@@ -4,7 +4,7 @@ import type { Project } from '@/project/records';
 import { useApp } from '@/state/app';
 import { embedName } from '@/wording/names';
 
-import { goToProjectList } from '../frame/navigation';
+import { goToProject, goToProjectList } from '../frame/navigation';
 import { Confirm } from '../overlays/Confirm';
 import { Menu } from '../overlays/Menu';
 import { RenameDialog } from './RenameDialog';
@@ -18,6 +18,12 @@ interface ProjectMenuProps {
 
 export function ProjectMenu({ project, isShown, onOpen }: ProjectMenuProps): ReactNode {
   const { library, overlays } = useApp();
+
+  // A revision is made to be changed, so it takes the original's place in the workspace.
+  async function duplicate(): Promise<void> {
+    if ((await library.duplicate(project.id)) && isShown)
+      goToProject(library.store.getState().projects[0]!.id);
+  }
 
   async function remove(): Promise<void> {
     if ((await library.remove(project.id)) && isShown) goToProjectList();
@@ -41,7 +47,7 @@ export function ProjectMenu({ project, isShown, onOpen }: ProjectMenuProps): Rea
           label: 'Duplicate as revision',
           icon: 'duplicate',
           isImmediate: true,
-          onChoose: () => library.duplicate(project.id),
+          onChoose: duplicate,
         },
         {
           label: 'Rename',

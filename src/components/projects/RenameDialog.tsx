@@ -27,7 +27,7 @@ export function RenameDialog({ project }: { readonly project: Project }): ReactN
 
   const buttons = (
     <>
-      <Button label="Cancel" look="plain" onPress={close} />
+      <Button label="Cancel" look="plain" onPress={askToDiscard ?? close} />
       <Button label="Save" onPress={save} />
     </>
   );

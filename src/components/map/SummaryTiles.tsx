@@ -57,6 +57,6 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: RADIUS,
     backgroundColor: palette.band,
   },
-  compactRow: { columnGap: 12, rowGap: 0, paddingTop: 0, paddingBottom: 4 },
-  compactTile: { flexDirection: 'row', alignItems: 'baseline', gap: 6 },
+  compactRow: { columnGap: 8, rowGap: 0, paddingTop: 0, paddingBottom: 4 },
+  compactTile: { flexDirection: 'row', alignItems: 'baseline', gap: 4 },
 }));

@@ -62,7 +62,7 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: 20,
     borderWidth: HAIRLINE,
     borderColor: palette.hairline,
-    backgroundColor: palette.sheet,
+    backgroundColor: palette.raised,
     boxShadow: `0 8px 24px ${palette.shadow}`,
   },
   message: { flex: 1, padding: 8 },

@@ -1,9 +1,13 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { afterEach, beforeAll, beforeEach, expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
 import { shareAsync } from 'expo-sharing';
 import { AccessibilityInfo, BackHandler, Platform, View } from 'react-native';
+
+import { DOUBLE_TAP_MS } from '@/theme/metrics';
 
 import { closeWith, launch, press } from './app';
 
@@ -120,6 +124,7 @@ test('the back button closes only the top overlay, and asks before dropping type
   pressBack();
   await screen.findByDisplayValue('96');
   pressBack();
+  await act(() => sleep(DOUBLE_TAP_MS));
   await press('Discard');
   expect(await screen.findByText('120.00 BPM hold')).toBeTruthy();
 });

@@ -27,6 +27,10 @@ jest.mock('expo-constants', () => {
     default: { ...actual.default, expoConfig, executionEnvironment: 'bare' },
   };
 });
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual<any>('react-native-safe-area-context/jest/mock').default,
+);
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));

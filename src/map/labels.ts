@@ -17,7 +17,7 @@ export interface Label {
 export interface LabelLayout<E extends Entry> {
   readonly lanes: number;
   readonly minColumnWidth: number;
-  readonly textOf: (first: E, count: number) => string;
+  readonly textOf: (first: E, count: number, last: E) => string;
   readonly widthOf: (text: string) => number;
 }
 
@@ -60,7 +60,7 @@ export function layOutLabels<E extends Entry>(
     .flatMap((column) =>
       shareOutLanes(entries, column, lanes).map(({ from, to }, lane) => {
         const first = entries[from]!;
-        const text = textOf(first, to - from);
+        const text = textOf(first, to - from, entries[to - 1]!);
         const width = Math.min(widthOf(text), columnWidth - GAP);
         const columnLeft = xOf(viewport, column.slot * columnTicks);
         const left = clamp(

@@ -1,7 +1,7 @@
 import type { Audit } from '@/audit/audit';
 import type { Severity } from '@/audit/issue';
 import type { Category } from '@/project/records';
-import type { Entry, Timeline } from '@/timing/timeline';
+import type { Entry, MeterEntry, Timeline } from '@/timing/timeline';
 import { formatCount, formatMeter } from '@/wording/numbers';
 
 import { LABEL_HEIGHT, LANE_HEIGHT, bandsOf, type Bands } from './bands';
@@ -48,6 +48,12 @@ function textWidth(text: string): number {
   return [...text].reduce((total, character) => total + widthOf(character), 0);
 }
 
+/** An odd bar and its return are the commonest crowd, so a pair is spelt out. */
+function meterText(first: MeterEntry, count: number, last: MeterEntry): string {
+  if (count > 2) return formatCount(count, 'meter');
+  return formatMeter(first.event) + (count === 2 ? `, ${formatMeter(last.event)}` : '');
+}
+
 /** Does the work that depends on the project once, and returns the work for each frame. */
 export function createSceneComposer(
   timeline: Timeline,
@@ -85,9 +91,9 @@ export function createSceneComposer(
     });
     const meterLabels = layOutLabels(meter, endTick, viewport, {
       lanes: 1,
+      // A count of three figures needs a wider label.
       minColumnWidth: meter.length < 100 ? 70 : 84,
-      textOf: ({ event }, count) =>
-        count === 1 ? formatMeter(event) : formatCount(count, 'meter'),
+      textOf: meterText,
       widthOf: (text) => Math.max(LANE_HEIGHT, textWidth(text) + 12),
     });
     const markerLines = markerLabels.flatMap(({ from, to, lane }) =>

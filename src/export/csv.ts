@@ -35,25 +35,22 @@ const NON_ASCII = /[\u0080-\uffff]/;
 const BYTE_ORDER_MARK = '\ufeff';
 
 function isGuarded(text: string, form: CsvForm): boolean {
-  return form !== 'raw' && needsApostrophe(text);
+  return text !== '' && form !== 'raw' && needsApostrophe(text);
 }
 
 function textCell(text: string, form: CsvForm): string {
   return isGuarded(text, form) ? `'${text}` : text;
 }
 
-function decimalCell(decimal: string, form: CsvForm): string {
-  return form === 'semicolon' ? decimal.replace('.', ',') : decimal;
-}
-
 /** One row's values before quoting. The file and its preview are both made of these. */
 export function csvCells(entry: Entry, { form, withNotes }: CsvStyle): (string | number)[] {
   const { kind, event, absTick } = entry;
-  const seconds = decimalCell(formatSeconds(entry.seconds), form);
+  const decimalMark = form === 'semicolon' ? ',' : '.';
+  const seconds = formatSeconds(entry.seconds, decimalMark);
   switch (kind) {
     case 'tempo': {
       const { bar, beat, tick, curve } = event;
-      const bpm = decimalCell(formatBpm(event.bpm), form);
+      const bpm = formatBpm(event.bpm, decimalMark);
       return [kind, bar, beat, tick, absTick, seconds, bpm, curve, '', '', '', '', ''];
     }
     case 'meter': {

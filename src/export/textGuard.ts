@@ -1,12 +1,11 @@
 // The rule is stated in docs/csv.md. It is closed on purpose and may guard a little too much.
 
 const MONTHS =
-  'jan|january|januar|jän|jänner|feb|february|februar|mar|march|mär|märz|mrz|apr|april|may|mai|' +
-  'jun|june|juni|jul|july|juli|aug|august|sep|sept|september|oct|october|okt|oktober|' +
-  'nov|november|dec|december|dez|dezember';
+  'jan(?:uary?)?|jän(?:ner)?|feb(?:ruary?)?|m(?:ar|arch|ärz?|rz|ay|ai)|apr(?:il)?|ju(?:n[ei]?|l[iy]?)|' +
+  'aug(?:ust)?|sep(?:t|tember)?|o[ck]t(?:ober)?|nov(?:ember)?|de[cz](?:ember)?';
 const WEEKDAYS =
-  'mon|monday|tue|tuesday|wed|wednesday|thu|thursday|fri|friday|sat|saturday|sun|sunday|' +
-  'mo|montag|di|dienstag|mi|mittwoch|do|donnerstag|fr|freitag|sa|samstag|so|sonntag';
+  '(?:mon|fri|sun)(?:day)?|tue(?:sday)?|wed(?:nesday)?|thu(?:rsday)?|sat(?:urday)?|' +
+  'mo(?:ntag)?|di(?:enstag)?|mi(?:ttwoch)?|do(?:nnerstag)?|fr(?:eitag)?|sa(?:mstag)?|so(?:nntag)?';
 
 const STARTS_LIKE_A_FORMULA = "'|\\s*[-=+@－＝＋＠]";
 const BOOLEAN = '\\s*(?:true|false|wahr|falsch)\\s*$';

@@ -3,19 +3,18 @@ import type { Meter, Position } from '@/project/records';
 import type { BpmRange } from '@/timing/queries';
 import { toMillis, type Bpm, type Seconds } from '@/timing/units';
 
-function pad(value: number, digits: number): string {
-  return `${Math.floor(value)}`.padStart(digits, '0');
-}
-
 /** `16.000` */
-export function formatSeconds(seconds: Seconds): string {
+export function formatSeconds(seconds: Seconds, decimalMark = '.'): string {
   const millis = toMillis(seconds);
-  return `${Math.floor(millis / 1000)}.${pad(millis % 1000, 3)}`;
+  const fraction = millis % 1000;
+  return (millis - fraction) / 1000 + decimalMark + `${fraction}`.padStart(3, '0');
 }
 
 /** `0:01:23.500` */
 export function formatClock(seconds: Seconds): string {
   const millis = toMillis(seconds);
+  const pad = (value: number, digits: number): string =>
+    `${Math.floor(value)}`.padStart(digits, '0');
   const minutesAndSeconds = `${pad((millis / 60_000) % 60, 2)}:${pad((millis / 1000) % 60, 2)}`;
   return `${pad(millis / 3_600_000, 1)}:${minutesAndSeconds}.${pad(millis % 1000, 3)}`;
 }
@@ -37,8 +36,9 @@ export function formatMeter({ numerator, denominator }: Meter): string {
 }
 
 /** `132.50` */
-export function formatBpm(bpm: Bpm): string {
-  return bpm.toFixed(2);
+export function formatBpm(bpm: Bpm, decimalMark = '.'): string {
+  const text = bpm.toFixed(2);
+  return decimalMark === '.' ? text : text.replace('.', decimalMark);
 }
 
 /** `132.5` */

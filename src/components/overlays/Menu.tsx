@@ -26,32 +26,43 @@ interface MenuProps {
   readonly items: readonly MenuItem[];
 }
 
-export function Menu({ title, items }: MenuProps): ReactNode {
+function MenuRow({
+  label,
+  icon,
+  iconColor = 'text',
+  detail,
+  isDestructive,
+  isImmediate,
+  onChoose,
+}: MenuItem): ReactNode {
   const { close } = useOverlay();
 
-  function choose({ onChoose, isImmediate }: MenuItem): void {
-    close(isImmediate ? undefined : onChoose);
-    if (isImmediate) onChoose?.();
+  function choose(): void {
+    if (!isImmediate) return close(onChoose);
+    close();
+    onChoose?.();
   }
 
   return (
+    <Touchable onPress={onChoose && choose} style={styles.row}>
+      <Icon name={icon} color={isDestructive ? 'fail' : iconColor} />
+      <Text color={isDestructive ? 'fail' : 'text'} style={styles.label}>
+        {label}
+      </Text>
+      {detail !== undefined && (
+        <Text variant="footnote" color="grey">
+          {detail}
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+export function Menu({ title, items }: MenuProps): ReactNode {
+  return (
     <Card title={title}>
-      {items.map(({ label, icon, iconColor = 'text', detail, isDestructive, onChoose }, index) => (
-        <Touchable
-          key={index}
-          onPress={onChoose && (() => choose(items[index]!))}
-          style={styles.row}
-        >
-          <Icon name={icon} color={isDestructive ? 'fail' : iconColor} />
-          <Text color={isDestructive ? 'fail' : 'text'} style={styles.label}>
-            {label}
-          </Text>
-          {detail !== undefined && (
-            <Text variant="footnote" color="grey">
-              {detail}
-            </Text>
-          )}
-        </Touchable>
+      {items.map((item, index) => (
+        <MenuRow key={index} {...item} />
       ))}
     </Card>
   );

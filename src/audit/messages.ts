@@ -10,7 +10,7 @@ import { positionOf } from '@/project/records';
 import { meterOfBar, positionAt } from '@/timing/barGrid';
 import { countBefore } from '@/timing/search';
 import type { Entry, MeterEntry, TempoEntry, Timeline } from '@/timing/timeline';
-import { embedName, entryName } from '@/wording/names';
+import { embedName, entryName, entryPosition } from '@/wording/names';
 import { formatMeter, formatPosition } from '@/wording/numbers';
 
 function subject(entry: Entry): string {
@@ -19,7 +19,7 @@ function subject(entry: Entry): string {
 }
 
 function subjectAt(entry: Entry): string {
-  return `${subject(entry)} at ${formatPosition(positionOf(entry.event))}`;
+  return `${subject(entry)} at ${entryPosition(entry)}`;
 }
 
 export const NO_INITIAL_TEMPO = `There is no tempo at 1.1.0, so the opening is timed at ${DEFAULT_BPM} BPM. Add one there.`;

@@ -1,8 +1,7 @@
-import { positionOf } from '@/project/records';
 import { countMovedByPpq } from '@/project/rescale';
 import { collidingEntries, entriesPastEnd, strandedEntries } from '@/timing/queries';
 import type { Entry, Timeline } from '@/timing/timeline';
-import { embedName, entryName } from '@/wording/names';
+import { embedName, entryName, entryPosition } from '@/wording/names';
 import { formatClock, formatCount, formatPosition } from '@/wording/numbers';
 
 import { describeShift, newly, redirectedRamp } from './changes';
@@ -16,10 +15,7 @@ function describeCollision(entries: readonly Entry[]): string | undefined {
   const [first, second] = entries;
   if (first && entries.length === 2 && first.absTick === second?.absTick) {
     const pair = entries.map((entry) => embedName(entryName(entry))).join(' and ');
-    return describeFate(
-      2,
-      `share a position: ${pair} at ${formatPosition(positionOf(first.event))}`,
-    );
+    return describeFate(2, `share a position: ${pair} at ${entryPosition(first)}`);
   }
   return describeFate(entries.length, 'share a position with another of the same kind');
 }

@@ -1,9 +1,8 @@
-import { positionOf } from '@/project/records';
 import { countMovedByPpq } from '@/project/rescale';
 import { strandedEntries } from '@/timing/queries';
 import type { Entry, Timeline } from '@/timing/timeline';
-import { embedName, entryName } from '@/wording/names';
-import { formatCount, formatPosition } from '@/wording/numbers';
+import { embedName, entryName, entryPosition } from '@/wording/names';
+import { formatCount } from '@/wording/numbers';
 
 import { describeShift, newly } from './changes';
 
@@ -12,7 +11,7 @@ import { describeShift, newly } from './changes';
 export function deletionReport(entry: Entry, before: Timeline, after: Timeline): string {
   const stranded = newly(strandedEntries, before, after).length;
   return [
-    `Deleted ${embedName(entryName(entry))} at ${formatPosition(positionOf(entry.event))}.`,
+    `Deleted ${embedName(entryName(entry))} at ${entryPosition(entry)}.`,
     stranded > 0 && `That stranded ${formatCount(stranded, 'event')}.`,
     describeShift(before, after, 'shifted'),
   ]

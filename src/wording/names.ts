@@ -1,6 +1,7 @@
+import { positionOf } from '@/project/records';
 import type { Entry } from '@/timing/timeline';
 
-import { formatMeter, formatShortBpm } from './numbers';
+import { formatMeter, formatPosition, formatShortBpm } from './numbers';
 
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\u200f\u202b\u202e\ufb1d-\ufdff\ufe70-\ufefc]/;
 
@@ -23,4 +24,9 @@ export function entryName(entry: Entry): string {
     case 'meter':
       return formatMeter(entry.event);
   }
+}
+
+/** `3.2.240`, as written, even where the event is stranded */
+export function entryPosition({ event }: Entry): string {
+  return formatPosition(positionOf(event));
 }

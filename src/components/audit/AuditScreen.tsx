@@ -7,7 +7,6 @@ import type { Rule } from '@/audit/rules';
 import { OPENING } from '@/project/records';
 import { GUTTER } from '@/theme/metrics';
 import { themedStyles } from '@/theme/themed';
-import { findEntry } from '@/timing/queries';
 import { capitalize } from '@/wording/names';
 
 import { useEditors } from '../editors/useEditors';
@@ -21,14 +20,14 @@ import { RuleSummary } from './RuleSummary';
 export function AuditScreen(): ReactNode {
   const styles = useStyles();
   const { add, edit } = useEditors();
-  const { audit, timeline } = useWorkspace().project;
+  const { audit } = useWorkspace().project;
   const results = useMemo(() => resultsByRule(audit), [audit]);
   const rows = useMemo(() => auditRows(results), [results]);
   const list = useRef<FlashListRef<AuditRow>>(null);
 
   function mend({ ruleId, eventId }: AuditIssue): void {
     if (eventId === null) add(ruleId === 'A1' ? 'tempo' : 'meter', OPENING);
-    else edit(findEntry(timeline, eventId)!);
+    else edit(eventId);
   }
 
   function showIssues(rule: Rule): void {

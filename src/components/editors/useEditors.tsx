@@ -17,7 +17,7 @@ const EDITORS = { tempo: TempoEditor, meter: MeterEditor, marker: MarkerEditor }
 interface Editors {
   /** Starts at the cursor unless a position is given. */
   readonly add: (kind: EventKind, start?: Position) => void;
-  readonly edit: (entry: Entry) => void;
+  readonly edit: (eventId: string) => void;
 }
 
 function editorFor(kind: EventKind, props: EventEditorProps<Entry>): ReactElement {
@@ -39,10 +39,10 @@ export function useEditors(): Editors {
             start: start ?? cursorPosition(project.timeline, cursor.getState()),
           }),
         ),
-      edit: ({ kind, event }) =>
+      edit: (eventId) =>
         showSheet((project) => {
-          const entry = findEntry(project.timeline, event.id);
-          return entry && editorFor(kind, { project, entry, start: positionOf(entry.event) });
+          const entry = findEntry(project.timeline, eventId);
+          return entry && editorFor(entry.kind, { project, entry, start: positionOf(entry.event) });
         }),
     }),
     [showSheet, cursor],

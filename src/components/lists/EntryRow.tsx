@@ -2,13 +2,12 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { isAnchor } from '@/project/anchors';
-import { positionOf } from '@/project/records';
 import { useApp } from '@/state/app';
 import { GUTTER, HAIRLINE } from '@/theme/metrics';
 import { themedStyles } from '@/theme/themed';
 import { rampTarget } from '@/timing/queries';
 import type { Entry, Timeline } from '@/timing/timeline';
-import { capitalize, embedName, entryName } from '@/wording/names';
+import { capitalize, embedName, entryName, entryPosition } from '@/wording/names';
 import { formatBpm, formatClock, formatPosition } from '@/wording/numbers';
 
 import { deletionOf } from '../editors/deletion';
@@ -48,7 +47,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { readonly entry: Entr
   return (
     <SwipeToDelete
       itemId={id}
-      onPress={() => edit(entry)}
+      onPress={() => edit(id)}
       onDelete={
         isAnchor(timeline.doc, id) ? undefined : () => library.edit(projectId, deletionOf(entry))
       }
@@ -56,7 +55,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { readonly entry: Entr
     >
       <View style={styles.when}>
         <Text variant="position" maxFontSizeMultiplier={1.3}>
-          {formatPosition(positionOf(entry.event))}
+          {entryPosition(entry)}
         </Text>
         <Text variant="footnote" color="grey" maxFontSizeMultiplier={1.3}>
           {formatClock(entry.seconds)}

@@ -5,8 +5,7 @@ import { LABEL_HEIGHT, LANE_HEIGHT } from '@/map/bands';
 import type { Label } from '@/map/labels';
 import { themedStyles, usePalette } from '@/theme/themed';
 import type { Entry } from '@/timing/timeline';
-import { formatPosition } from '@/wording/numbers';
-import { positionOf } from '@/project/records';
+import { entryPosition } from '@/wording/names';
 
 import { entryLook } from '../lists/entryLook';
 import { Icon } from '../primitives/Icon';
@@ -36,7 +35,7 @@ const Chip = memo(function Chip({
   const severity = isCrowd ? undefined : flagged.get(first);
   const look = first.kind === 'marker' && !isCrowd ? entryLook(first) : undefined;
   const color = severity ?? look?.iconColor;
-  const place = `${isCrowd ? 'from' : `${first.kind} at`} ${formatPosition(positionOf(first.event))}`;
+  const place = `${isCrowd ? 'from' : `${first.kind} at`} ${entryPosition(first)}`;
 
   return (
     <Touchable

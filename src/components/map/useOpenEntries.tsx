@@ -1,10 +1,9 @@
 import { useCallback } from 'react';
 
-import { positionOf } from '@/project/records';
 import { useApp } from '@/state/app';
 import type { Entry } from '@/timing/timeline';
-import { entryName } from '@/wording/names';
-import { formatCount, formatPosition } from '@/wording/numbers';
+import { entryName, entryPosition } from '@/wording/names';
+import { formatCount } from '@/wording/numbers';
 
 import { useEditors } from '../editors/useEditors';
 import { entryLook } from '../lists/entryLook';
@@ -27,15 +26,15 @@ export function useOpenEntries({
     (entries) => {
       const [first, last] = [entries[0]!, entries.at(-1)!];
       const zoomIn = (): void => frame(first.absTick, last.absTick);
-      if (first === last) return edit(first);
+      if (first === last) return edit(first.event.id);
       if (entries.length > MOST_TO_LIST && last.absTick - first.absTick > (minShare * endTick) / 2)
         return zoomIn();
 
       const items = entries.map((entry): MenuItem => ({
         ...entryLook(entry),
         label: entryName(entry),
-        detail: formatPosition(positionOf(entry.event)),
-        onChoose: () => edit(entry),
+        detail: entryPosition(entry),
+        onChoose: () => edit(entry.event.id),
       }));
       overlays.show(
         <Menu

@@ -1,23 +1,20 @@
 import { projectOf } from '../support/projects';
 import { expect, test } from './fixtures';
+import { across } from './touch';
 import { SAMPLE_CUE, type User } from './user';
 
 const mapOf = (user: User) => user.page.getByRole('img', { name: /^Tempo map/ });
 const rulerOf = (user: User) => user.page.locator('svg text[text-anchor]');
-const across = (from: number, to: number): Parameters<User['gesture']>[1] => [
-  { x: from, y: 0.8 },
-  { x: to, y: 0.8 },
-];
 const FITTED = ['1', '17', '33', '49', '65', '81'];
 
 test('a pinch zooms, a drag pans, and neither moves the cursor', async ({ user, page }) => {
   await user.load(SAMPLE_CUE);
   await expect(rulerOf(user)).toHaveText(FITTED);
   const firstBar = async () => Number(await rulerOf(user).first().textContent());
-  await user.gesture(mapOf(user), across(0.45, 0.1), across(0.55, 0.9));
+  await user.gesture(mapOf(user), across(0.45, 0.1, 0.8), across(0.55, 0.9, 0.8));
   await expect.poll(firstBar).toBeGreaterThan(20);
   const zoomed = await firstBar();
-  await user.gesture(mapOf(user), across(0.9, 0.1));
+  await user.gesture(mapOf(user), across(0.9, 0.1, 0.8));
   await expect.poll(firstBar).toBeGreaterThan(zoomed + 5);
   await expect(page.getByTestId('cursor')).toContainText('0:00:00.000');
   await user.tap('Fit the whole piece');

@@ -7,6 +7,11 @@ type Point = { x: number; y: number };
 /** From its first point to its second, as fractions of the target's box. */
 export type Finger = [Point, Point];
 
+export const across = (from: number, to: number, y = 0.5): Finger => [
+  { x: from, y },
+  { x: to, y },
+];
+
 const SAMPLE_MS = 8;
 
 /** Returns a function that makes one stroke on the target. */

@@ -6,7 +6,7 @@ import { writeJson } from '@/export/json';
 import type { ProjectDocument } from '@/project/records';
 import { buildTimeline } from '@/timing/timeline';
 
-import { touchOn, type Finger } from './touch';
+import { across, touchOn, type Finger } from './touch';
 
 export const SAMPLE_CUE = 'dev/sample-cue.json';
 
@@ -135,10 +135,7 @@ export class User {
   }
 
   async swipeAway(row: RegExp) {
-    await this.gesture(this.button(row), [
-      { x: 0.9, y: 0.5 },
-      { x: 0.2, y: 0.5 },
-    ]);
+    await this.gesture(this.button(row), across(0.9, 0.2));
   }
 
   sql(statement: string) {

@@ -1,5 +1,8 @@
+import type { Page } from '@playwright/test';
 import { source as axeSource, type AxeResults } from 'axe-core';
 
+import { projectOf } from '../support/projects';
+import { DRAWING_FAULT, PLACES_TO_BREAK, breakDrawing } from './drawingFault';
 import { expect, test } from './fixtures';
 import { tour } from './tour';
 import { SAMPLE_CUE, User } from './user';
@@ -7,34 +10,54 @@ import { SAMPLE_CUE, User } from './user';
 const WCAG_A_AND_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const CONTROLS = 'button, input, textarea, [role=radio], [role=checkbox], [role=tab]';
 
+async function checkAccess(page: Page, screen: string) {
+  await page.evaluate(axeSource);
+  const { violations } = await page.evaluate<AxeResults>(
+    `axe.run({ runOnly: ${JSON.stringify(WCAG_A_AND_AA)} })`,
+  );
+  expect
+    .soft(
+      violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
+      screen,
+    )
+    .toEqual([]);
+
+  const tooSmall = await page
+    .locator(CONTROLS)
+    .filter({ visible: true })
+    .evaluateAll((controls: HTMLElement[]) =>
+      controls
+        .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 44)
+        .map((control) => control.outerHTML),
+    );
+  expect.soft(tooSmall, screen).toEqual([]);
+}
+
 test.describe('accessibility', () => {
   for (const colorScheme of ['light', 'dark'] as const) {
     test(`every screen and sheet passes axe and has 44 pt targets, in ${colorScheme}`, async ({
       page,
     }) => {
       await page.emulateMedia({ colorScheme, reducedMotion: 'reduce' });
-      await page.addInitScript(axeSource);
-      await tour(new User(page), async (screen) => {
-        const { violations } = await page.evaluate<AxeResults>(
-          `axe.run({ runOnly: ${JSON.stringify(WCAG_A_AND_AA)} })`,
-        );
-        expect
-          .soft(
-            violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
-            screen,
-          )
-          .toEqual([]);
+      await tour(new User(page), (screen) => checkAccess(page, screen));
+    });
 
-        const tooSmall = await page
-          .locator(CONTROLS)
-          .filter({ visible: true })
-          .evaluateAll((controls: HTMLElement[]) =>
-            controls
-              .filter((control) => Math.min(control.offsetWidth, control.offsetHeight) < 44)
-              .map((control) => control.outerHTML),
-          );
-        expect.soft(tooSmall, screen).toEqual([]);
-      });
+    test.describe('with a fault in drawing', () => {
+      test.use({ colorScheme, expectedError: DRAWING_FAULT });
+
+      for (const [place, button] of Object.entries(PLACES_TO_BREAK)) {
+        test(`the screen that replaces ${place} passes too, in ${colorScheme}`, async ({
+          user,
+          page,
+        }) => {
+          await user.load(projectOf());
+          const mend = await breakDrawing(page);
+          await user.tap(button);
+          await user.sees('This screen could not be shown');
+          await mend();
+          await checkAccess(page, place);
+        });
+      }
     });
   }
 

@@ -1,4 +1,5 @@
 import { projectOf } from '../support/projects';
+import { DRAWING_FAULT, PLACES_TO_BREAK, breakDrawing } from './drawingFault';
 import { expect, test } from './fixtures';
 import { SAMPLE_CUE, User } from './user';
 
@@ -179,23 +180,15 @@ test('a missing project and an unknown route lead back to the list', async ({ us
 });
 
 test.describe('with a fault in drawing', () => {
-  test.use({ expectedError: /Broken on purpose/ });
+  test.use({ expectedError: DRAWING_FAULT });
 
-  for (const [place, button] of Object.entries({ 'a tab': 'Next beat', 'a sheet': /^4\/4/ })) {
+  for (const [place, button] of Object.entries(PLACES_TO_BREAK)) {
     test(`${place} gives way to a screen that leads back`, async ({ user, page }) => {
       await user.load(projectOf());
-      const mend = await page.evaluateHandle(() => {
-        // Every time on screen is padded.
-        const working = String.prototype.padStart;
-        const broken = () => {
-          throw new Error('Broken on purpose');
-        };
-        Object.assign(String.prototype, { padStart: broken });
-        return () => Object.assign(String.prototype, { padStart: working });
-      });
+      const mend = await breakDrawing(page);
       await user.tap(button);
       await user.sees('This screen could not be shown');
-      await mend.evaluate((restore) => void restore());
+      await mend();
       await user.tap('Back to projects', /^Reel 3 r1/);
       await expect(user.tile('Duration')).toHaveText('0:00:16.000');
     });

@@ -86,6 +86,7 @@ export async function tour(user: User, look: (name: string) => Promise<void>) {
   await visit('rename', 'Rename');
   await visit('confirm-delete', 'Cancel', /^Actions for 7M41/, 'Delete');
   await open('/project/gone', 'Project not found', 'dead-end');
+  await open('/no/such/place', 'Nothing here', 'unknown-route');
   await user.sql('PRAGMA user_version = 99');
   await open('/', 'needs an update', 'open-failure');
 }
